@@ -1,0 +1,18 @@
+import * as v from "valibot";
+
+import { idField, timeField } from "./fields";
+
+export const reminderEventSchema = v.object({
+  id: idField,
+  sessionId: idField,
+  templateId: idField,
+  at: timeField,
+  feedback: v.picklist(["accurate", "false", "none"]),
+});
+
+export type ReminderEvent = v.InferOutput<typeof reminderEventSchema>;
+
+/** The three buttons of a reminder. */
+export const ANSWERS = ["accurate", "false", "dismiss"] as const;
+export type Answer = (typeof ANSWERS)[number];
+export type Verdict = Exclude<Answer, "dismiss">;
