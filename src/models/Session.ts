@@ -39,3 +39,11 @@ export type Session = v.InferOutput<typeof sessionSchema>;
 export function isLive({ state }: Session): boolean {
   return state === "running" || state === "paused";
 }
+
+export interface PastSession extends Session {
+  state: Exclude<Session["state"], "running" | "paused">;
+}
+
+export function isPast(session: Session): session is PastSession {
+  return !isLive(session);
+}

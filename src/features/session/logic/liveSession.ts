@@ -1,4 +1,8 @@
-import { ROUND_TARGET_SEC, type Session } from "../../../models/Session";
+import {
+  type PastSession,
+  ROUND_TARGET_SEC,
+  type Session,
+} from "../../../models/Session";
 import type { Settings } from "../../../models/Settings";
 import { disarm, FRESH_TIMER, type Timer } from "./timer";
 
@@ -78,7 +82,7 @@ export function endEarly(live: LiveSession, moment: Moment): LiveSession {
 /** Ends a session at its last known moment. */
 export function closeRecord(
   record: Session,
-  state: "completed" | "ended_early" | "interrupted",
+  state: PastSession["state"],
 ): Session {
   return { ...record, state, endedAt: record.lastActiveAt };
 }

@@ -33,3 +33,10 @@ export function totalOf(
 ): number {
   return rounds.reduce((sum, round) => sum + round[stat], 0);
 }
+
+export function secondsLeft(session: Session): number {
+  return (
+    session.plannedRounds * session.roundTargetSec -
+    totalOf(session, "elapsedSec")
+  );
+}

@@ -1,0 +1,24 @@
+import { type TurboModule, TurboModuleRegistry } from "react-native";
+
+type Reminder = {
+  title: string;
+  body: string;
+  channelName: string;
+  vibrate: boolean;
+  timeoutMs: number;
+  buttons: { label: string; url: string }[];
+};
+
+export interface Spec extends TurboModule {
+  pulse(): void;
+  areNotificationsEnabled(): boolean;
+  isReminderChannelBlocked(): boolean;
+  /** Whether the wearer has turned the vibrating channel's vibration off. */
+  isVibratingChannelMuted(): boolean;
+  /** Whether Bedtime mode or Do Not Disturb is on. */
+  isInterruptionFilterOn(): boolean;
+  show(reminder: Reminder): Promise<void>;
+  cancel(): void;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>("SidelongAlerts");

@@ -1,0 +1,16 @@
+import {
+  type CodegenTypes,
+  type TurboModule,
+  TurboModuleRegistry,
+} from "react-native";
+
+export interface Spec extends TurboModule {
+  elapsedRealtime(): number;
+  randomUuid(): string;
+  versionName(): string;
+  isScreenRound(): boolean;
+  /** The screen left ambient mode with the app still resumed. */
+  readonly onWake: CodegenTypes.EventEmitter<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>("SidelongWatch");

@@ -1,0 +1,58 @@
+import type { AppStateStatic, BackHandlerStatic, Linking } from "react-native";
+import type * as Localize from "react-native-localize";
+
+import type { Spec as WatchModule } from "../native/NativeWatch";
+import type { Device } from "../types";
+
+export interface DeviceModules {
+  watch: WatchModule;
+  appState: Pick<AppStateStatic, "addEventListener">;
+  backHandler: BackHandlerStatic;
+  linking: Pick<Linking, "openSettings">;
+  localize: Pick<typeof Localize, "getLocales" | "uses24HourClock">;
+}
+
+export function createWearDevice({
+  watch,
+  appState,
+  backHandler,
+  linking,
+  localize,
+}: DeviceModules): Device {
+  return {
+    now: () => watch.elapsedRealtime(),
+    randomUuid: () => watch.randomUuid(),
+    appVersion: () => watch.versionName(),
+    isScreenRound: () => watch.isScreenRound(),
+    languages: () =>
+      localize.getLocales().map(({ languageCode }) => languageCode),
+    uses24HourClock: () => localize.uses24HourClock(),
+    openSystemSettings: () => linking.openSettings(),
+    leaveApp: () => backHandler.exitApp(),
+
+    onBackButton(listener) {
+      const subscription = backHandler.addEventListener(
+        "hardwareBackPress",
+        () => {
+          listener();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    },
+
+    onReturn(listener) {
+      const subscriptions = [
+        appState.addEventListener("change", (state) => {
+          if (state === "active") {
+            listener();
+          }
+        }),
+        // On Wear OS 6 the app stays "active" all through ambient mode.
+        watch.onWake(listener),
+      ];
+      return () =>
+        subscriptions.forEach((subscription) => subscription.remove());
+    },
+  };
+}

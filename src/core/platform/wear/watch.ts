@@ -1,0 +1,25 @@
+import type { Spec as MonitorModule } from "../native/NativeMonitor";
+import type { KeyValueStorage, Watch } from "../types";
+import { createWearDevice, type DeviceModules } from "./device";
+import { createWearNotifier, type NotifierModules } from "./notifier";
+import { createWearSensors } from "./sensors";
+
+/** Part of the stored format: another name would open an empty database. */
+const DATABASE_NAME = "sidelong";
+
+type WearModules = DeviceModules &
+  NotifierModules & {
+    monitor: MonitorModule;
+    openStorage(databaseName: string): KeyValueStorage;
+  };
+
+/** Puts the native modules behind the app's own interfaces. */
+export function createWearWatch(modules: WearModules): Watch {
+  return {
+    ...createWearSensors(modules.monitor, modules.permissions),
+    notifier: createWearNotifier(modules),
+    haptics: { pulse: () => modules.alerts.pulse() },
+    storage: modules.openStorage(DATABASE_NAME),
+    device: createWearDevice(modules),
+  };
+}

@@ -1,0 +1,71 @@
+import { changeSessionAtom, sessionsAtom } from "../../../atoms/historyAtoms";
+import type { Persistence } from "../../../atoms/persistence";
+import { loadStatusAtom } from "../../../atoms/storageStatusAtoms";
+import type { Store } from "../../../atoms/store";
+import { isLive } from "../../../models/Session";
+import type { TrainingService } from "../../postures/services/trainingService";
+import { closeOrphan } from "../../session/logic/interruption";
+import type { ReminderService } from "../../session/services/reminderService";
+import type { SessionService } from "../../session/services/sessionService";
+
+interface Dependencies {
+  store: Store;
+  persistence: Persistence;
+  session: SessionService;
+  reminders: ReminderService;
+  training: TrainingService;
+}
+
+export type DataService = ReturnType<typeof createDataService>;
+
+/** Opens and deletes the wearer's data as a whole. */
+export function createDataService({
+  store,
+  persistence,
+  session,
+  reminders,
+  training,
+}: Dependencies) {
+  async function open() {
+    try {
+      await persistence.load();
+    } catch {
+      store.set(loadStatusAtom, "failed");
+      return;
+    }
+    // A session that is stored as live has lost its process.
+    for (const orphan of store.get(sessionsAtom).filter(isLive)) {
+      store.set(changeSessionAtom, closeOrphan(orphan, Date.now()));
+    }
+    store.set(loadStatusAtom, "ready");
+  }
+
+  async function retry() {
+    if (store.get(loadStatusAtom) === "failed") {
+      store.set(loadStatusAtom, "loading");
+      await open();
+    }
+  }
+
+  /** Runs `action` once the data is open, which may be at once or after a Retry. */
+  function whenReady(action: () => void) {
+    if (store.get(loadStatusAtom) === "ready") {
+      action();
+      return;
+    }
+    const unsubscribe = store.sub(loadStatusAtom, () => {
+      unsubscribe();
+      whenReady(action);
+    });
+  }
+
+  function deleteAll() {
+    session.discard();
+    training.discard();
+    reminders.withdraw();
+    persistence.wipe();
+    store.set(loadStatusAtom, "ready");
+  }
+
+  return { open, retry, whenReady, deleteAll };
+}
