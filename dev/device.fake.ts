@@ -1,0 +1,42 @@
+import { createNanoEvents } from "nanoevents";
+
+import { version } from "../package.json";
+import type { Device } from "../src/core/platform/types";
+
+export class FakeDevice implements Device {
+  private events = createNanoEvents();
+  clockMs = 1_000_000;
+  inFront = true;
+  worn = true;
+  round = true;
+  systemLanguages = ["en"];
+  is24Hour = true;
+  timesSettingsOpened = 0;
+
+  now = () => this.clockMs;
+  randomUuid = () => crypto.randomUUID();
+  appVersion = () => version;
+  isScreenRound = () => this.round;
+  languages = () => this.systemLanguages;
+  uses24HourClock = () => this.is24Hour;
+  onBackButton = (listener: () => void) => this.events.on("back", listener);
+  onReturn = (listener: () => void) => this.events.on("return", listener);
+
+  openSystemSettings() {
+    this.timesSettingsOpened += 1;
+    this.leaveApp();
+  }
+
+  leaveApp() {
+    this.inFront = false;
+  }
+
+  returnToApp() {
+    this.inFront = true;
+    this.events.emit("return");
+  }
+
+  pressBack() {
+    this.events.emit("back");
+  }
+}

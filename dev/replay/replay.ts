@@ -1,0 +1,68 @@
+import { InvalidArgumentError, Option, program } from "commander";
+import * as v from "valibot";
+
+import { MAX_TEMPLATES_PER_SLOT } from "../../src/models/PostureTemplate";
+import {
+  DEFAULT_SETTINGS,
+  ROUND_CHOICES,
+  settingsSchema,
+  THRESHOLD_CHOICES,
+} from "../../src/models/Settings";
+import { slotKey, SLOTS } from "../../src/models/Slot";
+import { play, type PoseFile } from "./play";
+
+function addPose(argument: string, poses: PoseFile[] = []): PoseFile[] {
+  const [, name, path] = /^([^=]*)=(.+)$/.exec(argument) ?? [];
+  const slot = SLOTS.find((known) => slotKey(known) === name);
+  if (!slot || !path) {
+    throw new InvalidArgumentError("Write it like right/left=pose.csv.");
+  }
+  if (
+    poses.filter((pose) => pose.slot === slot).length === MAX_TEMPLATES_PER_SLOT
+  ) {
+    throw new InvalidArgumentError(
+      `A slot holds ${MAX_TEMPLATES_PER_SLOT} poses at most.`,
+    );
+  }
+  return [...poses, { slot, path }];
+}
+
+// npm runs scripts from the project's root, but paths are the caller's.
+process.chdir(process.env.INIT_CWD ?? ".");
+
+program
+  .name("npm run -s replay --")
+  .description("Plays a wrist recording through the app's own code.")
+  .argument("<session.csv>", "columns t_s,ax,ay,az,gx,gy,gz")
+  .requiredOption(
+    "--pose <side/hand=pose.csv>",
+    "train a pose on a file's first 9 s; repeatable",
+    addPose,
+  )
+  .addOption(
+    new Option("--threshold <seconds>", "matched time before a reminder")
+      .choices(THRESHOLD_CHOICES.map(String))
+      .default(DEFAULT_SETTINGS.thresholdSec),
+  )
+  .addOption(
+    new Option("--rounds <count>", "rounds in the plan")
+      .choices(ROUND_CHOICES.map(String))
+      .default(DEFAULT_SETTINGS.rounds),
+  )
+  .addOption(
+    new Option("--answer <answer>", "given to every reminder").choices([
+      "accurate",
+      "false",
+    ]),
+  )
+  .action(async (sessionPath, { pose, threshold, rounds, answer }) => {
+    const settings = v.parse(v.partial(settingsSchema), {
+      thresholdSec: Number(threshold),
+      rounds: Number(rounds),
+    });
+    console.log(
+      JSON.stringify(await play(sessionPath, pose, settings, answer)),
+    );
+  })
+  .parseAsync()
+  .catch((error: Error) => program.error(`error: ${error.message}`));
