@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+
+import { ProgressBar } from "./ProgressBar";
+import { spacing } from "./spacing";
+import type { Color } from "./theme";
+
+interface Props {
+  /** How full each segment is, from 0 to 1. */
+  fills: number[];
+  color: Color;
+}
+
+export function Segments({ fills, color }: Props) {
+  return (
+    <View aria-hidden style={styles.segments}>
+      {fills.map((fill, index) => (
+        <ProgressBar
+          key={index}
+          fill={fill}
+          color={color}
+          width={18}
+          height={5}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { flexDirection: "row", justifyContent: "center", gap: spacing.xs },
+});
