@@ -3,7 +3,8 @@ import * as v from "valibot";
 import { countField, idField, numberField, timeField } from "./fields";
 import { settingsSchema } from "./Settings";
 
-export const ROUND_TARGET_SEC = 600;
+export const ROUND_MINUTES = 10;
+export const ROUND_TARGET_SEC = ROUND_MINUTES * 60;
 
 const roundStatSchema = v.object({
   index: countField,

@@ -1,4 +1,3 @@
-import type { Permission } from "../../../core/platform/types";
 import type { AlertStyle } from "../../../models/Settings";
 
 /** Each plan buzzes exactly once. */
@@ -13,9 +12,9 @@ const PLAN_IN_BACKGROUND: Record<AlertStyle, AlertPlan> = {
 
 export function styleInEffect(
   chosen: AlertStyle,
-  notifications: Permission,
+  canNotify: boolean,
 ): AlertStyle {
-  return notifications === "denied" ? "haptic" : chosen;
+  return canNotify ? chosen : "haptic";
 }
 
 /** In front, the overlay says what a notification would. */

@@ -54,7 +54,8 @@ export function createAlerter(
     chosen: AlertStyle,
     { now, inFront }: Tick,
   ) {
-    switch (planAlert(styleInEffect(chosen, notifier.permission()), inFront)) {
+    const canNotify = notifier.permission() === "granted";
+    switch (planAlert(styleInEffect(chosen, canNotify), inFront)) {
       case "pulse":
         haptics.pulse();
         break;

@@ -4,11 +4,8 @@ import type { Store } from "../../../atoms/store";
 import type { Tick, Watch } from "../../../core/platform/types";
 import { withEvent } from "../../../core/storage/retention";
 import type { Answer, ReminderEvent } from "../../../models/ReminderEvent";
-import {
-  giveFeedbackAtom,
-  lastAnsweredAtom,
-  waitingReminderAtom,
-} from "../atoms";
+import { lastAnsweredAtom, waitingReminderAtom } from "../atoms";
+import { giveFeedbackAtom } from "../feedbackAtoms";
 import type { Alerter } from "./alerter";
 
 const REMINDER_LIFETIME_MS = 5 * 60_000;

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { useWatch } from "../../../core/platform/useWatch";
+import { Button } from "../../../ui/Button";
+import { Note } from "../../../ui/Note";
+import type { AccessKind } from "../atoms";
+
+interface Props {
+  kind: AccessKind;
+}
+
+/** Says that a permission is off, and leads to where it is turned on. */
+export function AccessOff({ kind }: Props) {
+  const { t } = useTranslation();
+  const { device } = useWatch();
+  return (
+    <>
+      <Note icon={kind === "motion" ? "alert" : "bellOff"}>
+        {t(`access.${kind}Off`)}
+      </Note>
+      <Button
+        label={t("access.openSettings")}
+        tone="neutral"
+        onPress={() => device.openSystemSettings()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "../../../navigation/types";
+import { Button } from "../../../ui/Button";
+import { Caption } from "../../../ui/Caption";
+import { ListScreen } from "../../../ui/ListScreen";
+import { Row } from "../../../ui/Row";
+import { useData } from "../hooks/useData";
+
+export function LoadFailedScreen({ navigation }: ScreenProps<"LoadFailed">) {
+  const { t } = useTranslation();
+  const data = useData();
+  return (
+    <ListScreen title={t("data.loadFailed")}>
+      <Caption>{t("data.loadFailedDetail")}</Caption>
+      <Button icon="reset" label={t("common.retry")} onPress={data.retry} />
+      <Row
+        destructive
+        icon="delete"
+        title={t("data.deleteAll")}
+        onPress={() => navigation.navigate("DeleteAll")}
+      />
+    </ListScreen>
+  );
+}

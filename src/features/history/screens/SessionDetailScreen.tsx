@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "../../../navigation/types";
+import { Caption } from "../../../ui/Caption";
+import { Card } from "../../../ui/Card";
+import { ListScreen } from "../../../ui/ListScreen";
+import { Stat } from "../../../ui/Stat";
+import { useDateFormat } from "../../../ui/useDateFormat";
+import { SessionStats } from "../../session/components/SessionStats";
+import { usePastSession } from "../../session/hooks/usePastSession";
+import { roundsCompleted } from "../../session/logic/rounds";
+import { RoundsChart } from "../components/RoundsChart";
+
+export function SessionDetailScreen({ route }: ScreenProps<"SessionDetail">) {
+  const { t } = useTranslation();
+  const { dayAndTime } = useDateFormat();
+  const session = usePastSession(route.params.sessionId);
+  if (!session) {
+    return null;
+  }
+
+  return (
+    <ListScreen title={dayAndTime(session.startedAt)}>
+      <Card>
+        <RoundsChart session={session} />
+      </Card>
+      <Card>
+        <Stat
+          label={t("stats.rounds")}
+          value={`${roundsCompleted(session)}/${session.plannedRounds}`}
+        />
+        <SessionStats session={session} />
+      </Card>
+      <Caption>{t(`history.outcome.${session.state}`)}</Caption>
+    </ListScreen>
+  );
+}

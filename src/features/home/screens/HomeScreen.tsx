@@ -1,0 +1,74 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+
+import { shownHasLiveSessionAtom } from "../../../atoms/historyAtoms";
+import { shownFailedSavesAtom } from "../../../atoms/storageStatusAtoms";
+import { templatesAtom } from "../../../atoms/templateAtoms";
+import { inSlot, SLOTS } from "../../../models/Slot";
+import type { ScreenProps } from "../../../navigation/types";
+import { Button } from "../../../ui/Button";
+import { Caption } from "../../../ui/Caption";
+import { ListScreen } from "../../../ui/ListScreen";
+import { Note } from "../../../ui/Note";
+import { Row } from "../../../ui/Row";
+import { Segments } from "../../../ui/Segments";
+import { useSession } from "../../session/hooks/useSession";
+import { StartSession } from "../components/StartSession";
+
+export function HomeScreen({ navigation }: ScreenProps<"Home">) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const hasLiveSession = useAtomValue(shownHasLiveSessionAtom);
+  const hasUnsavedChanges = useAtomValue(shownFailedSavesAtom) > 0;
+  const templates = useAtomValue(templatesAtom);
+  const trained = SLOTS.filter(
+    (slot) => inSlot(templates, slot).length > 0,
+  ).length;
+
+  return (
+    <ListScreen title={t("appName")}>
+      <Segments
+        color="success"
+        fills={SLOTS.map((_, index) => (index < trained ? 1 : 0))}
+      />
+      <Caption>{t("home.trained", { trained, total: SLOTS.length })}</Caption>
+      {hasLiveSession ? (
+        <Button
+          icon="target"
+          tone="reminder"
+          label={t("home.backToSession")}
+          onPress={() => navigation.navigate("Session")}
+        />
+      ) : (
+        <StartSession
+          isTrained={trained > 0}
+          onStart={() =>
+            session.start().catch(() => navigation.navigate("SensorsFailed"))
+          }
+        />
+      )}
+      {hasUnsavedChanges && <Note icon="alert">{t("data.unsaved")}</Note>}
+      <Row
+        icon="bed"
+        title={t("postures.title")}
+        highlighted={trained === 0}
+        onPress={() => navigation.navigate("Postures")}
+      />
+      <Row
+        icon="chart"
+        title={t("history.title")}
+        onPress={() => navigation.navigate("History")}
+      />
+      <Row
+        icon="settings"
+        title={t("settings.title")}
+        onPress={() => navigation.navigate("Settings")}
+      />
+      <Row
+        icon="info"
+        title={t("about.title")}
+        onPress={() => navigation.navigate("About")}
+      />
+    </ListScreen>
+  );
+}

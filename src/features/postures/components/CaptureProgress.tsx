@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Slot } from "../../../models/Slot";
+import { Caption } from "../../../ui/Caption";
+import { FixedScreen } from "../../../ui/FixedScreen";
+import { ProgressRing } from "../../../ui/ProgressRing";
+import { Text } from "../../../ui/Text";
+import { Title } from "../../../ui/Title";
+import { CAPTURE_SEC, COUNTDOWN_SEC } from "../logic/capture";
+import { SlotPictogram } from "./SlotPictogram";
+
+interface Props {
+  slot: Slot;
+  elapsedSec: number;
+}
+
+export function CaptureProgress({ slot, elapsedSec }: Props) {
+  const { t } = useTranslation();
+  const capturedSec = Math.max(0, elapsedSec - COUNTDOWN_SEC);
+
+  return (
+    <>
+      <ProgressRing arcs={[capturedSec / CAPTURE_SEC]} thickness={6} />
+      {elapsedSec < COUNTDOWN_SEC ? (
+        <FixedScreen>
+          <Text variant="displayLarge" color="primary" aria-live="polite">
+            {COUNTDOWN_SEC - elapsedSec}
+          </Text>
+          <Caption>{t("training.getReady")}</Caption>
+        </FixedScreen>
+      ) : (
+        <FixedScreen>
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t("training.progress")}
+            aria-valuemin={0}
+            aria-valuemax={CAPTURE_SEC}
+            aria-valuenow={capturedSec}
+          >
+            <SlotPictogram slot={slot} size={56} />
+          </View>
+          <Title>{t("training.holdStill")}</Title>
+          <Caption>{t("training.buzzesWhenDone")}</Caption>
+        </FixedScreen>
+      )}
+    </>
+  );
+}

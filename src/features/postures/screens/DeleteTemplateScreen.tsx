@@ -1,0 +1,29 @@
+import { useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+
+import { deleteTemplateAtom } from "../../../atoms/templateAtoms";
+import type { ScreenProps } from "../../../navigation/types";
+import { ConfirmScreen } from "../../../ui/ConfirmScreen";
+
+export function DeleteTemplateScreen({
+  navigation,
+  route,
+}: ScreenProps<"DeleteTemplate">) {
+  const { t } = useTranslation();
+  const deleteTemplate = useSetAtom(deleteTemplateAtom);
+  const { id, number } = route.params;
+
+  return (
+    <ConfirmScreen
+      icon="delete"
+      title={t("postures.deleteTitle", { number })}
+      detail={t("common.irreversible")}
+      confirmLabel={t("common.delete")}
+      onConfirm={() => {
+        deleteTemplate(id);
+        navigation.goBack();
+      }}
+      onCancel={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useAtomValue } from "jotai";
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useWatch } from "../../../core/platform/useWatch";
+import { useDoubleTapGuard } from "../../../ui/useDoubleTapGuard";
+import { useTimeout } from "../../../ui/useTimeout";
+import { shownReminderAtom } from "../atoms";
+import { useReminders } from "../hooks/useReminders";
+import { ReminderOverlay } from "./ReminderOverlay";
+
+/** Lays a waiting reminder over whichever screen is open. */
+export function ReminderLayer({ children }: PropsWithChildren) {
+  const { device } = useWatch();
+  const reminders = useReminders();
+  const reminder = useAtomValue(shownReminderAtom);
+  // Pause and End lie right beneath the overlay's buttons.
+  const guard = useDoubleTapGuard({ raised: false });
+
+  // Ticks withdraw an old reminder, but none come once the session is over.
+  const expires = reminder?.expires ?? 0;
+  useTimeout(
+    () => reminders.withdrawIfExpired(expires),
+    reminder && expires - device.now(),
+  );
+
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={reminder !== null}
+        style={[styles.screens, guard.style]}
+      >
+        {children}
+      </View>
+      {reminder && (
+        <ReminderOverlay
+          onAnswer={(answer) => {
+            guard.raise();
+            reminders.answer(reminder.id, answer);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

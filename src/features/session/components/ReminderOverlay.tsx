@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Answer } from "../../../models/ReminderEvent";
+import { Button } from "../../../ui/Button";
+import { ButtonRow } from "../../../ui/ButtonRow";
+import { FixedScreen } from "../../../ui/FixedScreen";
+import { Icon } from "../../../ui/Icon";
+import { Text } from "../../../ui/Text";
+import { colors } from "../../../ui/theme";
+
+interface Props {
+  onAnswer: (answer: Answer) => void;
+}
+
+export function ReminderOverlay({ onAnswer }: Props) {
+  const { t } = useTranslation();
+  const giving = (answer: Answer) => ({
+    label: t(`reminder.answers.${answer}`),
+    onPress: () => onAnswer(answer),
+  });
+
+  const buttons = (
+    <>
+      <ButtonRow>
+        <Button {...giving("accurate")} shape="compact" tone="reminder" />
+        <Button {...giving("false")} shape="compact" tone="neutral" />
+      </ButtonRow>
+      <Button {...giving("dismiss")} shape="edge" tone="quiet" />
+    </>
+  );
+
+  return (
+    <View aria-live="assertive" style={styles.overlay}>
+      <FixedScreen actions={buttons}>
+        <Icon name="vibrate" color="tertiary" />
+        <Text
+          role="heading"
+          variant="titleLarge"
+          color="tertiary"
+          centered
+          style={styles.text}
+        >
+          {t("reminder.text")}
+        </Text>
+      </FixedScreen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    backgroundColor: colors.background,
+  },
+  text: { maxWidth: "84%" },
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "../../../navigation/types";
+import { ConfirmScreen } from "../../../ui/ConfirmScreen";
+import { useSession } from "../hooks/useSession";
+
+export function EndSessionScreen({ navigation }: ScreenProps<"EndSession">) {
+  const { t } = useTranslation();
+  const session = useSession();
+  return (
+    <ConfirmScreen
+      icon="stopCircle"
+      title={t("session.endTitle")}
+      detail={t("session.endDetail")}
+      confirmLabel={t("session.end")}
+      onConfirm={session.end}
+      onCancel={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+
+import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { ALERT_STYLES } from "../../../models/Settings";
+import { ListScreen } from "../../../ui/ListScreen";
+import { AccessOff } from "../../access/components/AccessOff";
+import { useAccess } from "../../access/hooks/useAccess";
+import { styleInEffect } from "../../session/logic/alertPlan";
+import { Choice } from "../components/Choice";
+
+export function AlertStyleScreen() {
+  const { t } = useTranslation();
+  const canNotify = useAccess("notifications") !== "denied";
+  const inEffect = styleInEffect(
+    useAtomValue(settingsAtom).alertStyle,
+    canNotify,
+  );
+
+  return (
+    <ListScreen title={t("settings.alertStyle")}>
+      {!canNotify && <AccessOff kind="notifications" />}
+      {ALERT_STYLES.map((alertStyle) => (
+        <Choice
+          key={alertStyle}
+          title={t(`settings.alertStyles.${alertStyle}`)}
+          change={{ alertStyle }}
+          chosen={alertStyle === inEffect}
+          disabled={!canNotify && alertStyle !== inEffect}
+        />
+      ))}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { useAtomValue, useStore } from "jotai";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { ReminderLayer } from "../features/session/components/ReminderLayer";
+import { colors } from "../ui/theme";
+import { firstStackAtom, landingAtom } from "./landingAtoms";
+import { ScreenStack } from "./ScreenStack";
+import type { Routes } from "./types";
+import { useBackGesture } from "./useBackGesture";
+
+const theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background },
+};
+
+export function RootNavigator() {
+  const navigation = useNavigationContainerRef<Routes>();
+  const swipeBack = useBackGesture(navigation);
+  const store = useStore();
+  const landing = useAtomValue(landingAtom);
+  const [atMount] = useState(() => ({
+    landing,
+    routes: store.get(firstStackAtom),
+  }));
+
+  useEffect(() => {
+    if (landing !== atMount.landing) {
+      navigation.reset({ routes: landing });
+    }
+  }, [atMount, landing, navigation]);
+
+  return (
+    <GestureDetector gesture={swipeBack}>
+      <View collapsable={false} style={styles.fill}>
+        <ReminderLayer>
+          <NavigationContainer
+            ref={navigation}
+            theme={theme}
+            initialState={{ routes: atMount.routes }}
+          >
+            <ScreenStack />
+          </NavigationContainer>
+        </ReminderLayer>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
