@@ -9,7 +9,7 @@ export class FakeDevice implements Device {
   inFront = true;
   worn = true;
   round = true;
-  systemLanguages = ["en"];
+  language = "en";
   is24Hour = true;
   timesSettingsOpened = 0;
 
@@ -17,7 +17,7 @@ export class FakeDevice implements Device {
   randomUuid = () => crypto.randomUUID();
   appVersion = () => version;
   isScreenRound = () => this.round;
-  languages = () => this.systemLanguages;
+  languages = () => [this.language];
   uses24HourClock = () => this.is24Hour;
   onBackButton = (listener: () => void) => this.events.on("back", listener);
   onReturn = (listener: () => void) => this.events.on("return", listener);

@@ -1,0 +1,76 @@
+import type { Page } from "@playwright/test";
+import type { ParseKeys } from "i18next";
+
+import { createTranslator } from "../src/core/i18n/translator";
+import {
+  DEFAULT_SETTINGS,
+  type Language,
+  type Settings,
+} from "../src/models/Settings";
+import { SAVED_DATA_KEY } from "./preview/savedData";
+import { storedAs } from "./sampleData";
+
+export const BEDTIME = new Date("2027-01-07T23:14:00Z");
+
+/** Uses the preview as a person would, on a clock that moves only when told to. */
+export async function drivePreview(page: Page, language: Language) {
+  const { t } = createTranslator(language);
+  const watch = page.getByTestId("watch");
+  await page.clock.install({ time: BEDTIME.getTime() - 60_000 });
+  await page.clock.pauseAt(BEDTIME);
+  await page.goto("/");
+
+  async function choose(group: string, option: string) {
+    await page
+      .getByRole("group", { name: group })
+      .getByRole("button", { name: option, exact: true })
+      .click();
+  }
+
+  const text = (key: ParseKeys, values = {}) =>
+    watch
+      .getByText(t(key, values), { exact: true })
+      .filter({ visible: true })
+      .first();
+
+  return {
+    watch,
+    text,
+    choose,
+    tap: (key: ParseKeys, values = {}) => text(key, values).click(),
+    back: () => choose("Side button", "Go back"),
+    wait: (seconds: number) => page.clock.runFor(seconds * 1000),
+
+    /** Waits for fonts and layout, which is reported a frame and a timer late. */
+    async settle() {
+      await page.mouse.move(0, 0);
+      await page.evaluate(() => document.fonts.ready);
+      for (let pass = 0; pass < 2; pass++) {
+        await watch.scrollIntoViewIfNeeded();
+        await page.clock.runFor(1);
+      }
+    },
+
+    /** Starts the app afresh on this stored data. */
+    async launch(
+      stored: Record<string, string>,
+      settings: Partial<Settings> = {},
+    ) {
+      const chosen = {
+        ...DEFAULT_SETTINGS,
+        disclaimerAccepted: true,
+        locale: language,
+        ...settings,
+      };
+      const data = JSON.stringify({
+        ...stored,
+        ...storedAs({ settings: [chosen] }),
+      });
+      await page.evaluate(
+        ({ key, value }) => localStorage.setItem(key, value),
+        { key: SAVED_DATA_KEY, value: data },
+      );
+      await page.goto("/");
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { defineConfig } from "@playwright/test";
+import which from "which";
+
+const PORT = 5183;
+
+export default defineConfig({
+  fullyParallel: true,
+  timeout: 240_000,
+  reporter: "list",
+  projects: [
+    { name: "browser", testDir: "__tests__/e2e" },
+    { name: "picture", testDir: "dev/scripts", testMatch: "picture.ts" },
+  ],
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    actionTimeout: 20_000,
+    viewport: { width: 1000, height: 900 },
+    deviceScaleFactor: 2,
+    timezoneId: "UTC",
+    launchOptions: {
+      executablePath: which.sync(process.env.CHROMIUM ?? "chromium"),
+    },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${PORT} --strictPort`,
+    port: PORT,
+  },
+});
