@@ -1,0 +1,4 @@
+<!-- Keeps the mark inside an adaptive icon's safe zone. -->
+<inset xmlns:android="http://schemas.android.com/apk/res/android"
+    android:drawable="@drawable/mark"
+    android:inset="25%" />

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">翻个身</string>
+</resources>

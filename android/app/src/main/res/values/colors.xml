@@ -1,0 +1,3 @@
+<resources>
+    <color name="launcher_background">#1F2760</color>
+</resources>
