@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type MouseEvent, type ReactNode, useRef } from "react";
 
 import type { FakeDevice } from "../device.fake";
 import type { Scene } from "./scene";
@@ -15,24 +15,24 @@ export function WatchFrame({ scene, device, children }: Props) {
   const { round, ...size } = scene.display;
   const pressedAtX = useRef(0);
 
+  // A browser ends a swipe or a long press with a click. Android does not.
+  function dropClickAfterGesture(event: MouseEvent) {
+    const wasDragged =
+      event.detail > 0 &&
+      Math.abs(event.clientX - pressedAtX.current) > TAP_SLOP_PX;
+    if (wasDragged || !(event.target as Element).checkVisibility()) {
+      event.stopPropagation();
+    }
+  }
+
   return (
     <div className={round ? "case round" : "case"}>
       <div
         data-testid="watch"
         className={scene.largeText ? "screen large-text" : "screen"}
         style={size}
-        // A browser ends a mouse drag with a click. On a watch, a swipe is no tap.
-        onPointerDownCapture={({ clientX }) => {
-          pressedAtX.current = clientX;
-        }}
-        onClickCapture={(event) => {
-          if (
-            event.detail > 0 &&
-            Math.abs(event.clientX - pressedAtX.current) > TAP_SLOP_PX
-          ) {
-            event.stopPropagation();
-          }
-        }}
+        onPointerDownCapture={({ clientX }) => (pressedAtX.current = clientX)}
+        onClickCapture={dropClickAfterGesture}
       >
         {children}
         {!device.inFront && (

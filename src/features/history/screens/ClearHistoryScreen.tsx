@@ -18,7 +18,7 @@ export function ClearHistoryScreen({
       confirmLabel={t("history.clearConfirm")}
       onConfirm={() => {
         clearHistory();
-        navigation.goBack();
+        navigation.popTo("History");
       }}
       onCancel={navigation.goBack}
     />

@@ -3,6 +3,7 @@ import { useSetAtom } from "jotai";
 
 import { changeSettingsAtom } from "../../../atoms/settingsAtoms";
 import type { Settings } from "../../../models/Settings";
+import type { ScreenProps } from "../../../navigation/types";
 import { Icon } from "../../../ui/Icon";
 import { Row } from "../../../ui/Row";
 
@@ -16,7 +17,7 @@ interface Props {
 
 /** One value of a setting. A tap applies it and returns to Settings. */
 export function Choice({ change, chosen, ...row }: Props) {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<"Settings">["navigation"]>();
   const changeSettings = useSetAtom(changeSettingsAtom);
 
   return (
@@ -35,7 +36,7 @@ export function Choice({ change, chosen, ...row }: Props) {
       }
       onPress={() => {
         changeSettings(change);
-        navigation.goBack();
+        navigation.popTo("Settings");
       }}
     />
   );

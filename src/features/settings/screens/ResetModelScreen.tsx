@@ -16,7 +16,7 @@ export function ResetModelScreen({ navigation }: ScreenProps<"ResetModel">) {
       confirmLabel={t("settings.resetConfirm")}
       onConfirm={() => {
         resetModel();
-        navigation.goBack();
+        navigation.popTo("Settings");
       }}
       onCancel={navigation.goBack}
     />
