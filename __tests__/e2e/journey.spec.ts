@@ -1,0 +1,78 @@
+import { expect, test } from "@playwright/test";
+
+import { drivePreview } from "../../dev/previewDriver";
+import { sampleStores } from "../../dev/sampleData";
+
+test("a newcomer goes from the notice through training and a reminder to Summary", async ({
+  page,
+}) => {
+  const { watch, wait, back } = await drivePreview(page, "en");
+  const press = (name) => watch.getByRole("button", { name }).click();
+
+  await press("I understand");
+  await press("Postures");
+  await press("Left side / left hand");
+  await press("Add template");
+  await press("Start");
+  await wait(11);
+  await press("Save");
+  await back();
+  await press("Start session");
+  await wait(31);
+  await press("False alarm");
+  await wait(1);
+  await press("End");
+  await wait(1);
+  await press("End");
+
+  await expect(watch.getByLabel("Reminders 1")).toBeVisible();
+  await expect(watch.getByLabel("False alarms 1")).toBeVisible();
+});
+
+test("data survives a reload", async ({ page }) => {
+  const { tap, text } = await drivePreview(page, "en");
+  await tap("notice.accept");
+
+  await page.reload();
+
+  await expect(text("home.trainFirst")).toBeVisible();
+});
+
+test("the panel loads sample history", async ({ page }) => {
+  const { choose, tap, text } = await drivePreview(page, "en");
+
+  await choose("Replace data", "Sample history");
+  await tap("history.title");
+
+  await expect(text("history.outcome.completed")).toBeVisible();
+});
+
+test("a drag to the right goes back, and does not press the row beneath it", async ({
+  page,
+}) => {
+  const { launch, tap, text, watch } = await drivePreview(page, "en");
+  await launch({});
+  await tap("settings.title");
+  const { x, y } = await watch.boundingBox();
+
+  await page.mouse.move(x + 30, y + 90);
+  await page.mouse.down();
+  await page.mouse.move(x + 150, y + 90, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(text("home.start")).toBeVisible();
+});
+
+test("holding a slot down lists its templates", async ({ page }) => {
+  const { launch, tap, text, wait } = await drivePreview(page, "en");
+  await launch(sampleStores.usual());
+  await tap("postures.title");
+
+  await text("slots.left/left").hover();
+  await page.mouse.down();
+  await wait(1);
+  await page.mouse.up();
+
+  await expect(text("postures.template", { number: 2 })).toBeVisible();
+  await expect(text("postures.add")).toBeHidden();
+});

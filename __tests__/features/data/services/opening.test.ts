@@ -1,0 +1,148 @@
+import { FakeWatch } from "../../../../dev/watch.fake";
+import { eventsAtom, sessionsAtom } from "../../../../src/atoms/historyAtoms";
+import {
+  changeSettingsAtom,
+  settingsAtom,
+} from "../../../../src/atoms/settingsAtoms";
+import {
+  loadStatusAtom,
+  someUnreadableAtom,
+} from "../../../../src/atoms/storageStatusAtoms";
+import { templatesAtom } from "../../../../src/atoms/templateAtoms";
+import { DEFAULT_SETTINGS } from "../../../../src/models/Settings";
+import format1 from "../../../fixtures/format-1.json";
+import {
+  makeEvent,
+  makeRound,
+  makeSession,
+  makeTemplate,
+} from "../../../support/builders";
+import {
+  heldTemplate,
+  launch,
+  promisesSettled,
+  watchWith,
+} from "../../../support/launch";
+
+const LISTS = {
+  templates: { atom: templatesAtom, make: makeTemplate },
+  sessions: { atom: sessionsAtom, make: makeSession },
+  events: { atom: eventsAtom, make: makeEvent },
+};
+
+it("data stored in format 1 opens whole", async () => {
+  const stored = Object.entries(format1).map(([key, value]) => [
+    key,
+    JSON.stringify(value),
+  ]);
+
+  const { store } = await launch(new FakeWatch(Object.fromEntries(stored)));
+
+  expect([store.get(settingsAtom)]).toEqual(
+    format1["sidelong.settings"].records,
+  );
+  expect(store.get(templatesAtom)).toEqual(
+    format1["sidelong.templates"].records,
+  );
+  expect(store.get(sessionsAtom)).toEqual(format1["sidelong.sessions"].records);
+  expect(store.get(eventsAtom)).toEqual(format1["sidelong.events"].records);
+});
+
+it("a first launch reports nothing unreadable", async () => {
+  expect((await launch(new FakeWatch())).store.get(someUnreadableAtom)).toBe(
+    false,
+  );
+});
+
+describe("one corrupt record", () => {
+  it.each([
+    ["templates", { side: "back" }],
+    ["templates", { matchThreshold: 0.981 }],
+    ["templates", { matchThreshold: 0.849 }],
+    ["templates", { gravityMean: [0, 0, 0] }],
+    ["templates", { gravityMean: [0, 1] }],
+    ["templates", { gravityMean: [null, 0, 1] }],
+    ["templates", { falseCount: -1 }],
+    ["sessions", { state: "asleep" }],
+    ["sessions", { plannedRounds: 7 }],
+    ["sessions", { startedAt: "yesterday" }],
+    ["sessions", { startedAt: "2027-01-05T12:00:00+08" }],
+    ["sessions", { rounds: [makeRound({ matchedSec: -5 })] }],
+    ["events", { feedback: "maybe" }],
+    ["events", { sessionId: "" }],
+  ])("among %s, with %j, costs that record alone", async (entity, fault) => {
+    const { atom, make } = LISTS[entity];
+    const [first, last] = [make({ id: "first" }), make({ id: "last" })];
+
+    const { store } = await launch(
+      watchWith({ [entity]: [first, make(fault), last] }),
+    );
+
+    expect(store.get(atom)).toEqual([first, last]);
+  });
+
+  it.each([{ thresholdSec: 45 }, { rounds: 0 }, { locale: "fr" }])(
+    "of settings, with %j, gives the defaults",
+    async (settings) => {
+      const { store } = await launch(watchWith({ settings }));
+
+      expect(store.get(settingsAtom)).toEqual(DEFAULT_SETTINGS);
+    },
+  );
+});
+
+describe.each([
+  '{"version":1,"rec',
+  "",
+  "null",
+  "[]",
+  '{"version":1,"records":7}',
+])("a key that holds %j", (text) => {
+  async function opened() {
+    const watch = watchWith();
+    watch.storage.items.set("sidelong.sessions", text);
+    return (await launch(watch)).store;
+  }
+
+  it("costs no other key", async () => {
+    expect((await opened()).get(templatesAtom)).toEqual([heldTemplate()]);
+  });
+
+  it("is reported as unreadable", async () => {
+    expect((await opened()).get(someUnreadableAtom)).toBe(true);
+  });
+});
+
+describe("a failed read", () => {
+  function failingWatch() {
+    const watch = watchWith();
+    watch.storage.failsToRead = true;
+    return watch;
+  }
+
+  it("is never followed by a write", async () => {
+    const app = await launch(failingWatch());
+
+    app.store.set(changeSettingsAtom, { disclaimerAccepted: true });
+    await promisesSettled();
+
+    expect(app.watch.storage.writes).toBe(0);
+  });
+
+  it("loses nothing once Retry works", async () => {
+    const app = await launch(failingWatch());
+
+    app.watch.storage.failsToRead = false;
+    await app.data.retry();
+
+    expect(app.store.get(templatesAtom)).toEqual([heldTemplate()]);
+  });
+
+  it("is also what a later release's format counts as", async () => {
+    const app = await launch(
+      new FakeWatch({ "sidelong.events": '{"version":2,"rows":[]}' }),
+    );
+
+    expect(app.store.get(loadStatusAtom)).toBe("failed");
+  });
+});

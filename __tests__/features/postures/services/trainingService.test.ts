@@ -1,0 +1,92 @@
+import { WRISTS } from "../../../../dev/wrists";
+import { makeTemplate, times } from "../../../support/builders";
+import {
+  launch,
+  launchInSession,
+  promisesSettled,
+  watchWith,
+} from "../../../support/launch";
+
+const SLOT = { side: "right", hand: "left" };
+
+async function capturingFor(seconds) {
+  const app = await launch(watchWith({ templates: [] }));
+  await app.training.start(SLOT);
+  await app.pass(seconds);
+  return app;
+}
+
+describe("a finished capture", () => {
+  it("has pulsed twice", async () => {
+    expect((await capturingFor(15)).watch.haptics.pulses).toBe(2);
+  });
+
+  it("stops the service", async () => {
+    expect((await capturingFor(11)).watch.ticker.state).toBe("stopped");
+  });
+
+  it("stores nothing until it is saved", async () => {
+    expect((await capturingFor(11)).watch.storage.writes).toBe(0);
+  });
+
+  it("is saved as a template with the default threshold", async () => {
+    const app = await capturingFor(11);
+
+    app.training.save();
+
+    expect(await app.saved("templates")).toEqual([
+      {
+        id: expect.stringMatching(/^[\da-f-]{36}$/),
+        ...SLOT,
+        gravityMean: WRISTS["left/left"].gravity.map((g) =>
+          expect.closeTo(g, 9),
+        ),
+        gravitySpread: expect.closeTo(0, 6),
+        matchThreshold: 0.93,
+        sampleCount: 80,
+        accurateCount: 0,
+        falseCount: 0,
+        createdAt: new Date().toISOString(),
+      },
+    ]);
+  });
+});
+
+describe("a capture", () => {
+  it("does not start in a full slot", async () => {
+    const app = await launch(
+      watchWith({ templates: times(5, makeTemplate(SLOT)) }),
+    );
+
+    await app.training.start(SLOT);
+
+    expect(app.watch.ticker.state).toBe("stopped");
+  });
+
+  it("does not take the sensors from a session", async () => {
+    const app = await launchInSession();
+
+    await app.training.start(SLOT);
+    await app.pass(5);
+
+    expect(app.live().record.rounds).toMatchObject([{ elapsedSec: 5 }]);
+  });
+
+  it("that is left while the service is starting stops it once it has started", async () => {
+    const app = await launch();
+    const { ticker } = app.watch;
+    let finishStarting;
+    ticker.start = () => new Promise((resolve) => (finishStarting = resolve));
+    ticker.stop = jest.fn();
+    app.training.start(SLOT);
+    await promisesSettled();
+
+    app.training.discard();
+    await promisesSettled();
+    expect(ticker.stop).not.toHaveBeenCalled();
+
+    finishStarting();
+    await promisesSettled();
+    expect(ticker.stop).toHaveBeenCalledTimes(1);
+  });
+});

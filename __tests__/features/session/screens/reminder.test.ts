@@ -1,0 +1,105 @@
+import { screen } from "@testing-library/react-native";
+
+import { WRISTS } from "../../../../dev/wrists";
+import { times } from "../../../support/builders";
+import { launchInSession, watchWith } from "../../../support/launch";
+import {
+  doubleTap,
+  happen,
+  openApp,
+  openAtReminder,
+  openInSession,
+  tap,
+  tapAtOnce,
+} from "../../../support/openApp";
+
+describe("the reminder overlay", () => {
+  it("waits while the session runs on beneath it", async () => {
+    const app = await openAtReminder();
+
+    await app.pass(9);
+    await tap("Dismiss");
+
+    expect(screen.getByText("1 / 3 · 00:20")).toBeVisible();
+  });
+
+  it("counts a double tap once", async () => {
+    const app = await openAtReminder();
+
+    await doubleTap("False alarm");
+
+    expect(await app.saved("templates")).toMatchObject([{ falseCount: 1 }]);
+  });
+
+  it("keeps the second tap of a double tap from Pause", async () => {
+    const app = await openAtReminder();
+
+    await tap("Accurate");
+    await tapAtOnce("Pause");
+
+    expect(app.live().record.state).toBe("running");
+  });
+
+  it("covers another screen, and returns to Session when answered", async () => {
+    const app = await openInSession();
+    await app.pressBack();
+    await tap("Settings");
+
+    await app.pass(11);
+    await tap("Accurate");
+
+    expect(screen.getByText("Reminded")).toBeVisible();
+  });
+});
+
+describe("a reminder on the plan's last second", () => {
+  async function reachIt() {
+    const app = await openInSession(watchWith({ settings: { rounds: 1 } }));
+    app.watch.motion.play([...times(5890, WRISTS.other), WRISTS["left/left"]]);
+    app.watch.device.leaveApp();
+    await app.pass(600);
+    await app.comeBack();
+  }
+
+  it("can be answered before Summary, which counts the answer", async () => {
+    await reachIt();
+
+    await tap("Accurate");
+
+    expect(screen.getByLabelText("Accurate 1")).toBeVisible();
+  });
+
+  it("gives way to Summary after five minutes on screen", async () => {
+    await reachIt();
+
+    await happen(() => jest.advanceTimersByTime(300_000));
+
+    expect(screen.getByText("Session done")).toBeVisible();
+  });
+});
+
+describe("a notification's button", () => {
+  it("lands on Session", async () => {
+    const app = await openInSession();
+    await app.pressBack();
+    app.watch.device.leaveApp();
+    await app.pass(11);
+
+    await happen(() =>
+      app.watch.notifier.answer(app.watch.notifier.showing.id, "accurate"),
+    );
+    await app.comeBack();
+
+    expect(screen.getByText("Reminded")).toBeVisible();
+  });
+
+  it("lands on Summary after the process has died", async () => {
+    const app = await launchInSession();
+    await app.pass(11);
+    const next = await openApp(app.killed());
+
+    await happen(() => next.watch.notifier.answer(app.waiting().id, "false"));
+
+    expect(screen.getByLabelText("False alarms 1")).toBeVisible();
+  });
+});
