@@ -44,7 +44,7 @@ export function createSensing(
     const self = { onSecond };
     holder = self;
 
-    // Android kills an app that stops a service which is still starting.
+    // A service that is still starting would miss a pause.
     function inTurn(command: () => Promise<void> | void) {
       const done = lastCommand.then(() =>
         holder === self ? command() : undefined,

@@ -88,6 +88,14 @@ describe("the ticker", () => {
     expect(heard).toEqual([]);
   });
 
+  it("refuses to start without motion access", async () => {
+    const { watch, modules } = wearWatch();
+
+    modules.monitor.motionAccess = false;
+
+    await expect(watch.ticker.start({}, 60)).rejects.toThrow("motion access");
+  });
+
   it("gives the wake lock its limit in milliseconds", async () => {
     const { watch, modules } = wearWatch();
     const start = jest.spyOn(modules.monitor, "start");

@@ -30,6 +30,7 @@
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
+            android:taskAffinity=""
             android:theme="@style/Theme.Sidelong.Splash">
             <intent-filter>
                 <action android:name="android.intent.action.MAIN" />

@@ -37,7 +37,11 @@ export function createWearSensors(
       onWindow: (listener) => events.on("window", listener),
     },
     ticker: {
-      start(notice, limitSec) {
+      async start(notice, limitSec) {
+        // Android may kill an app whose service then fails to reach the foreground.
+        if (!monitor.hasMotionAccess()) {
+          throw new Error("A health service needs motion access.");
+        }
         windowing = NO_SAMPLES_YET;
         return monitor.start(notice, limitSec * 1000);
       },
