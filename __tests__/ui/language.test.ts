@@ -50,6 +50,15 @@ describe("the time of day", () => {
     expect(screen.getByText("11:14 PM")).toBeVisible();
   });
 
+  it("is right as soon as the watch wakes", async () => {
+    const app = await openApp();
+
+    jest.setSystemTime(januaryAt(8, 0, 5));
+    await app.comeBack();
+
+    expect(screen.getByText("00:05")).toBeVisible();
+  });
+
   it("moves on each minute", async () => {
     await openApp();
 

@@ -3,7 +3,7 @@ import { type MouseEvent, type ReactNode, useRef } from "react";
 import type { FakeDevice } from "../device.fake";
 import type { Scene } from "./scene";
 
-const TAP_SLOP_PX = 16;
+const TAP_SLOP_PX = 8;
 
 interface Props {
   scene: Scene;

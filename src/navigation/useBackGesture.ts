@@ -8,8 +8,9 @@ import { waitingReminderAtom } from "../features/session/atoms";
 import { useReminders } from "../features/session/hooks/useReminders";
 import type { Routes } from "./types";
 
-const SWIPE_BEGINS_DP = 16;
-const SWIPE_COUNTS_DP = 48;
+/** Android's touch slop. Any later, and a list would claim a slanted swipe first. */
+const SWIPE_BEGINS_DP = 8;
+const SWIPE_COUNTS_DP = 40;
 
 /** On Wear OS 6, one swipe may arrive both as our gesture and as the system's Back. */
 const ECHO_MS = 500;
@@ -53,7 +54,7 @@ export function useBackGesture(navigation: NavigationContainerRef<Routes>) {
     activeOffsetX: SWIPE_BEGINS_DP,
     failOffsetY: [-SWIPE_BEGINS_DP, SWIPE_BEGINS_DP],
     onDeactivate: ({ canceled, translationX }) => {
-      if (!canceled && translationX >= SWIPE_COUNTS_DP - SWIPE_BEGINS_DP) {
+      if (!canceled && translationX >= SWIPE_COUNTS_DP) {
         goBack("swipe");
       }
     },

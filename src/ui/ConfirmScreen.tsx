@@ -26,7 +26,7 @@ export function ConfirmScreen({
   const guard = useDoubleTapGuard({ raised: true });
 
   return (
-    <View style={[styles.screen, guard.style]}>
+    <View collapsable={false} style={[styles.screen, guard.style]}>
       <MessageScreen {...message} iconColor="error">
         <Button label={confirmLabel} tone="destructive" onPress={onConfirm} />
         <Button

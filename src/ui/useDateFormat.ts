@@ -13,22 +13,27 @@ export function useDateFormat() {
       day: "numeric",
       month: "short",
     });
-    const times = new Intl.DateTimeFormat(i18n.language, {
-      hour: is24Hour ? "2-digit" : "numeric",
+    const twelveHours = new Intl.DateTimeFormat(i18n.language, {
+      hour: "numeric",
       minute: "2-digit",
-      hourCycle: is24Hour ? "h23" : "h12",
+      hour12: true,
     });
 
-    return {
-      timeOfDay: (timeMs: number) => times.format(timeMs),
-      dayAndTime(iso: string) {
-        const date = new Date(iso);
-        const isToday = date.toDateString() === new Date().toDateString();
-        return t("common.dayAndTime", {
-          day: isToday ? t("common.today") : days.format(date),
-          time: times.format(date),
-        });
-      },
-    };
+    // Intl's 24-hour clock reads "24:05" after midnight on some engines.
+    const timeOfDay = (date: Date) =>
+      is24Hour
+        ? date.toTimeString().slice(0, "hh:mm".length)
+        : twelveHours.format(date);
+
+    function dayAndTime(iso: string) {
+      const date = new Date(iso);
+      const isToday = date.toDateString() === new Date().toDateString();
+      return t("common.dayAndTime", {
+        day: isToday ? t("common.today") : days.format(date),
+        time: timeOfDay(date),
+      });
+    }
+
+    return { timeOfDay, dayAndTime };
   }, [t, i18n.language, is24Hour]);
 }

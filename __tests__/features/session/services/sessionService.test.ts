@@ -43,6 +43,18 @@ describe("starting a session", () => {
     expect(watch.notifier.timesAsked).toBe(1);
   });
 
+  it("goes on when the wearer returns from a dialog that never answered", async () => {
+    const app = await launch();
+    app.watch.notifier.access = "denied";
+    app.watch.notifier.requestPermission = () => new Promise(() => {});
+    app.session.start();
+
+    app.watch.device.returnToApp();
+    await promisesSettled();
+
+    expect(app.watch.ticker.state).toBe("ticking");
+  });
+
   it("records nothing when the service fails", async () => {
     const app = await launch();
     app.watch.ticker.failsToStart = true;

@@ -6,7 +6,7 @@ export type AccessService = ReturnType<typeof createAccessService>;
 
 export function createAccessService(store: Store, watch: Watch) {
   const gates = { motion: watch.motion, notifications: watch.notifier };
-  const requests: Partial<Record<AccessKind, Promise<unknown>>> = {};
+  const requests: Partial<Record<AccessKind, Promise<void>>> = {};
   const answered = new Set<AccessKind>();
 
   function read(kind: AccessKind) {
@@ -15,12 +15,26 @@ export function createAccessService(store: Store, watch: Watch) {
     store.set(accessAtoms[kind], isUnasked ? "unasked" : permission);
   }
 
+  /**
+   * Ends on an answer, a failure or the wearer's return: Android never answers
+   * a request whose activity it destroyed while the dialog was up.
+   */
+  function request(kind: AccessKind) {
+    return new Promise<void>((resolve) => {
+      const stopWaiting = watch.device.onReturn(finish);
+      function finish() {
+        stopWaiting();
+        resolve();
+      }
+      gates[kind].requestPermission().then(finish, finish);
+    });
+  }
+
   /** Asks for a missing permission, once a launch at most. */
   async function ask(kind: AccessKind) {
     if (gates[kind].permission() === "denied") {
-      requests[kind] ??= gates[kind].requestPermission();
-      // A request that fails is a refusal like any other.
-      await Promise.allSettled([requests[kind]]);
+      requests[kind] ??= request(kind);
+      await requests[kind];
     }
     answered.add(kind);
     read(kind);

@@ -24,9 +24,11 @@ export function CaptureProgress({ slot, elapsedSec }: Props) {
       <ProgressRing arcs={[capturedSec / CAPTURE_SEC]} thickness={6} />
       {elapsedSec < COUNTDOWN_SEC ? (
         <FixedScreen>
-          <Text variant="displayLarge" color="primary" aria-live="polite">
-            {COUNTDOWN_SEC - elapsedSec}
-          </Text>
+          <View accessible aria-live="polite">
+            <Text variant="displayLarge" color="primary">
+              {COUNTDOWN_SEC - elapsedSec}
+            </Text>
+          </View>
           <Caption>{t("training.getReady")}</Caption>
         </FixedScreen>
       ) : (

@@ -31,7 +31,7 @@ export function ReminderOverlay({ onAnswer }: Props) {
   );
 
   return (
-    <View aria-live="assertive" style={styles.overlay}>
+    <View collapsable={false} aria-live="assertive" style={styles.overlay}>
       <FixedScreen actions={buttons}>
         <Icon name="vibrate" color="tertiary" />
         <Text
