@@ -84,7 +84,7 @@ it("6. False-alarm feedback: History shows a threshold of 0.94 and one false ent
   await tap("False alarm");
 
   await app.pressBack();
-  await tap("History", "0 accurate · 1 false");
+  await tap("History", "0 accurate, 1 false");
   expect(screen.getByLabelText("Threshold 0.94")).toBeVisible();
   expect(screen.getByLabelText("False alarms 1")).toBeVisible();
 });

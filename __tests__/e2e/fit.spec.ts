@@ -49,3 +49,24 @@ for (const [language, languageName] of Object.entries(LANGUAGES)) {
     });
   }
 }
+
+// The walk above passes when nothing is found, so each check must be able to fail.
+for (const [problem, css] of [
+  ["is a target under 48 dp", "button { min-height: 0 !important }"],
+  ["is a target clipped by the bezel", "button { margin: 0 -20px !important }"],
+  ["is clipped by the bezel", "h1 { translate: 50px }"],
+  ["is under 12 sp", "h1 { font-size: 11px !important }"],
+  ["has a contrast under 4.5:1", "h1 { color: #666 !important }"],
+]) {
+  test(`the fit check notices what ${problem}`, async ({ page }) => {
+    const { launch, text, watch } = await drivePreview(page, "en");
+    await launch({});
+    await text("home.start").waitFor();
+
+    await page.addStyleTag({ content: css });
+
+    expect(await watch.evaluate(fitProblems)).toContainEqual(
+      expect.stringContaining(problem),
+    );
+  });
+}

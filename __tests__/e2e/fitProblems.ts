@@ -83,7 +83,7 @@ export function fitProblems(screen) {
     const check = (isFine, problem) =>
       isFine || problems.push(`"${element.textContent}" ${problem}`);
 
-    if (element.matches("[role=button], [role=radio]")) {
+    if (element.matches("button, [role=radio]")) {
       const box = element.getBoundingClientRect();
       check(box.width >= 48 && box.height >= 48, "is a target under 48 dp");
       check(

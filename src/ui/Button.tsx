@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: sizes.target / 2,
   },
-  compact: { flexGrow: 1, minWidth: "48%", paddingHorizontal: spacing.xs },
+  compact: { flexGrow: 1, minWidth: "46%", paddingHorizontal: 2 },
   edge: {
     alignSelf: "center",
     minWidth: "64%",

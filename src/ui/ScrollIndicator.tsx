@@ -6,7 +6,7 @@ import { type Color, colors } from "./theme";
 import { useScreenShape } from "./useScreenShape";
 
 /** Degrees along a round screen's edge, or dp down a square one's. */
-const TRACK_LENGTH = 40;
+const TRACK_LENGTH = 32;
 const MIN_THUMB_LENGTH = 8;
 const THICKNESS = 3;
 
