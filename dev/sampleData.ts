@@ -82,17 +82,22 @@ export function storedAs(
 /** Made-up stores: just past the notice, after two weeks, and at every limit. */
 export const sampleStores = {
   empty: () => makeStore([0, 0, 0, 0], [], 0),
-  usual: () => makeStore([2, 1, 0, 0], USUAL_NIGHTS, 14),
+  usual: (nowMs?: number) => makeStore([2, 1, 0, 0], USUAL_NIGHTS, 14, nowMs),
   fullest: () => makeStore([5, 5, 5, 5], [WORST_NIGHT], MAX_SESSIONS),
 };
 
-function makeStore(templatesPerSlot: number[], nights: Night[], days: number) {
+function makeStore(
+  templatesPerSlot: number[],
+  nights: Night[],
+  days: number,
+  nowMs = Date.now(),
+) {
   const templates = makeTemplates(
     templatesPerSlot,
-    Date.now() - (days + 5) * DAY_MS,
+    nowMs - (days + 5) * DAY_MS,
   );
   const sessions = Array.from({ length: days }, (_, daysAgo) =>
-    makeSession(cycle(nights, daysAgo), daysAgo),
+    makeSession(cycle(nights, daysAgo), daysAgo, nowMs),
   ).reverse();
   const events = sessions
     .flatMap((session) => makeEvents(session, templates))
@@ -122,9 +127,13 @@ function makeTemplates(perSlot: number[], firstMs: number): PostureTemplate[] {
   );
 }
 
-function makeSession({ matched, ...night }: Night, daysAgo: number): Session {
+function makeSession(
+  { matched, ...night }: Night,
+  daysAgo: number,
+  nowMs: number,
+): Session {
   const startMs =
-    Date.now() - daysAgo * DAY_MS - (65 + ((daysAgo * 17) % 50)) * 60_000;
+    nowMs - daysAgo * DAY_MS - (65 + ((daysAgo * 17) % 50)) * 60_000;
   const lastRoundSec = night.state === "completed" ? ROUND_TARGET_SEC : 200;
   const endedAt = new Date(
     startMs + ((matched.length - 1) * ROUND_TARGET_SEC + lastRoundSec) * 1000,
