@@ -137,6 +137,16 @@ describe("windows", () => {
     expect(endsOf(samples).at(-1)).toBe(2000);
   });
 
+  it("leave the state that they were made from unchanged", () => {
+    const before = addSamples(NO_SAMPLES_YET, steady(0, 1000)).windowing;
+
+    addSamples(before, steady(1050, 2050));
+
+    expect(before).toEqual(
+      addSamples(NO_SAMPLES_YET, steady(0, 1000)).windowing,
+    );
+  });
+
   it("need no more than about a second of memory", () => {
     const { windowing } = addSamples(NO_SAMPLES_YET, steady(0, 60_000));
 

@@ -22,23 +22,19 @@ export function emptySlice() {
   return { count: 0, x: 0, y: 0, z: 0, squares: 0, turnCount: 0, turning: 0 };
 }
 
-export function withSample(slice: Slice, { sensor, x, y, z }: Sample): Slice {
+/** Changes `slice`: a copy for each sample is too dear at 100 Hz. */
+export function addToSlice(slice: Slice, { sensor, x, y, z }: Sample) {
   const squares = x * x + y * y + z * z;
   if (sensor === "gyroscope") {
-    return {
-      ...slice,
-      turnCount: slice.turnCount + 1,
-      turning: slice.turning + Math.sqrt(squares),
-    };
+    slice.turnCount += 1;
+    slice.turning += Math.sqrt(squares);
+  } else {
+    slice.count += 1;
+    slice.x += x;
+    slice.y += y;
+    slice.z += z;
+    slice.squares += squares;
   }
-  return {
-    ...slice,
-    count: slice.count + 1,
-    x: slice.x + x,
-    y: slice.y + y,
-    z: slice.z + z,
-    squares: slice.squares + squares,
-  };
 }
 
 /** The window ending at `t`, or null if its slices hold too few samples. */

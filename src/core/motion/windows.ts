@@ -1,10 +1,10 @@
 import type { MotionWindow } from "../../models/MotionWindow";
 import {
+  addToSlice,
   emptySlice,
   type Sample,
   type Slice,
   windowOf,
-  withSample,
 } from "./slices";
 
 const SLICE_MS = 100;
@@ -25,7 +25,8 @@ export const NO_SAMPLES_YET: Windowing = { slices: new Map(), open: null };
  * result does not depend on how the samples were batched.
  */
 export function addSamples(before: Windowing, samples: Sample[]) {
-  const slices = new Map(before.slices);
+  const slices = new Map<number, Slice>();
+  before.slices.forEach((slice, number) => slices.set(number, { ...slice }));
   const windows: MotionWindow[] = [];
   let { open } = before;
 
@@ -36,7 +37,9 @@ export function addSamples(before: Windowing, samples: Sample[]) {
       forgetDistantSlices(slices, number);
       open = number;
     }
-    slices.set(number, withSample(slices.get(number) ?? emptySlice(), sample));
+    const slice = slices.get(number) ?? emptySlice();
+    addToSlice(slice, sample);
+    slices.set(number, slice);
   }
   return { windowing: { slices, open }, windows };
 }
