@@ -85,6 +85,11 @@ main {
   zoom: 1.3;
 }
 
+/* Session's count sets allowFontScaling to false. */
+.large-text [aria-valuetext] [dir="auto"]:first-child {
+  zoom: 1;
+}
+
 .screen-off {
   position: absolute;
   inset: 0;

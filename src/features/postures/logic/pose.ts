@@ -11,12 +11,12 @@ import type { PostureTemplate } from "../../../models/PostureTemplate";
 const MIN_WINDOWS = 60;
 const MAX_SPREAD_RAD = 0.25;
 
-export type Pose = Pick<
+type Pose = Pick<
   PostureTemplate,
   "gravityMean" | "gravitySpread" | "sampleCount"
 >;
 
-export type Rejection = "tooMuchMovement" | "tooLittleData";
+type Rejection = "tooMuchMovement" | "tooLittleData";
 
 export type CaptureResult =
   { phase: "captured"; pose: Pose } | { phase: "rejected"; reason: Rejection };

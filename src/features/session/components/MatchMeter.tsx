@@ -45,7 +45,10 @@ export function MatchMeter({ live: { record, timer } }: Props) {
         aria-valuetext={t("session.matchedOf", { matched, threshold })}
       >
         <View style={styles.count}>
-          <Text variant="displayMedium">{matched}</Text>
+          {/* Already large; any larger would push Pause and End off the screen. */}
+          <Text variant="displayMedium" allowFontScaling={false}>
+            {matched}
+          </Text>
           <Text variant="bodySmall" color="onSurfaceVariant">
             {`/ ${t("common.seconds", { value: threshold })}`}
           </Text>

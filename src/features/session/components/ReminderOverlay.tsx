@@ -33,7 +33,7 @@ export function ReminderOverlay({ onAnswer }: Props) {
   return (
     <View collapsable={false} aria-live="assertive" style={styles.overlay}>
       <FixedScreen actions={buttons}>
-        <Icon name="vibrate" color="tertiary" />
+        <Icon name="vibrate" color="tertiary" size={18} />
         <Text
           role="heading"
           variant="titleLarge"

@@ -77,7 +77,11 @@ export function SessionDial({ onPause, onResume, onEnd }: Props) {
     <>
       {isRound && <ProgressRing arcs={plan} thickness={3} />}
       <FixedScreen>
-        {!isRound && <Segments fills={plan} color="primary" />}
+        {isRound ? (
+          <View style={styles.belowRing} />
+        ) : (
+          <Segments fills={plan} color="primary" />
+        )}
         <RoundClock session={live.record} />
         <MatchMeter live={live} />
         <View style={[styles.controls, isRound && styles.insideRing]}>
@@ -90,5 +94,6 @@ export function SessionDial({ onPause, onResume, onEnd }: Props) {
 
 const styles = StyleSheet.create({
   controls: { width: "100%", paddingTop: spacing.sm },
-  insideRing: { width: "70%" },
+  insideRing: { width: "74%", paddingBottom: spacing.md },
+  belowRing: { height: spacing.sm },
 });

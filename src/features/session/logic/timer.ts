@@ -7,8 +7,7 @@ import { findMatch } from "./matching";
 
 const COOLDOWN_SEC = 15;
 
-export type TimerStatus =
-  "matching" | "moving" | "noMatch" | "offWrist" | "reminded";
+type TimerStatus = "matching" | "moving" | "noMatch" | "offWrist" | "reminded";
 
 export interface Timer {
   status: TimerStatus;
