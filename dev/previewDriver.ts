@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import type { ParseKeys } from "i18next";
 
 import { createTranslator } from "../src/core/i18n/translator";
@@ -11,6 +11,9 @@ import { SAVED_DATA_KEY } from "./preview/savedData";
 import { storedAs } from "./sampleData";
 
 export const BEDTIME = new Date("2027-01-07T23:14:00Z");
+
+/** Longer than a double tap. */
+const BETWEEN_TAPS_MS = 400;
 
 /** Uses the preview as a person would, on a clock that moves only when told to. */
 export async function drivePreview(page: Page, language: Language) {
@@ -27,6 +30,12 @@ export async function drivePreview(page: Page, language: Language) {
       .click();
   }
 
+  async function press(target: Locator) {
+    await target.waitFor();
+    await page.clock.runFor(BETWEEN_TAPS_MS);
+    await target.click();
+  }
+
   const text = (key: ParseKeys, values = {}) =>
     watch
       .getByText(t(key, values), { exact: true })
@@ -37,7 +46,8 @@ export async function drivePreview(page: Page, language: Language) {
     watch,
     text,
     choose,
-    tap: (key: ParseKeys, values = {}) => text(key, values).click(),
+    tap: (key: ParseKeys, values = {}) => press(text(key, values)),
+    press,
     back: () => choose("Side button", "Go back"),
     wait: (seconds: number) => page.clock.runFor(seconds * 1000),
 

@@ -6,8 +6,8 @@ import { sampleStores } from "../../dev/sampleData";
 test("a newcomer goes from the notice through training and a reminder to Summary", async ({
   page,
 }) => {
-  const { watch, wait, back } = await drivePreview(page, "en");
-  const press = (name) => watch.getByRole("button", { name }).click();
+  const { watch, wait, back, ...preview } = await drivePreview(page, "en");
+  const press = (name) => preview.press(watch.getByRole("button", { name }));
 
   await press("I understand");
   await press("Postures");
@@ -20,9 +20,7 @@ test("a newcomer goes from the notice through training and a reminder to Summary
   await press("Start session");
   await wait(31);
   await press("False alarm");
-  await wait(1);
   await press("End");
-  await wait(1);
   await press("End");
 
   await expect(watch.getByLabel("Reminders 1")).toBeVisible();
@@ -50,9 +48,10 @@ test("the panel loads sample history", async ({ page }) => {
 test("a drag to the right goes back, and does not press the row beneath it", async ({
   page,
 }) => {
-  const { launch, tap, text, watch } = await drivePreview(page, "en");
+  const { launch, tap, text, wait, watch } = await drivePreview(page, "en");
   await launch({});
   await tap("settings.title");
+  await wait(1);
   const { x, y } = await watch.boundingBox();
 
   await page.mouse.move(x + 30, y + 90);
@@ -67,6 +66,7 @@ test("holding a slot down lists its templates", async ({ page }) => {
   const { launch, tap, text, wait } = await drivePreview(page, "en");
   await launch(sampleStores.usual());
   await tap("postures.title");
+  await wait(1);
 
   await text("slots.left/left").hover();
   await page.mouse.down();
@@ -75,4 +75,13 @@ test("holding a slot down lists its templates", async ({ page }) => {
 
   await expect(text("postures.template", { number: 2 })).toBeVisible();
   await expect(text("postures.add")).toBeHidden();
+});
+
+test("a double click opens one screen, not two", async ({ page }) => {
+  const { launch, text, watch } = await drivePreview(page, "en");
+  await launch({});
+
+  await text("settings.title").dblclick({ delay: 50 });
+
+  await expect(watch.getByRole("heading")).toHaveText("Settings");
 });

@@ -89,7 +89,7 @@ async function session({ launch, look, tap, back, choose, wait }) {
   await look("summary", "summary.title.ended_early");
 }
 
-async function history({ launch, look, tap, back, watch }) {
+async function history({ launch, look, tap, press, back, watch }) {
   await launch(sampleStores.usual());
   await tap("history.title");
   await look("history", "history.showOlder");
@@ -100,10 +100,7 @@ async function history({ launch, look, tap, back, watch }) {
     "all-zeros",
     "one-round",
   ].entries()) {
-    await watch
-      .getByRole("button")
-      .nth(index + 1)
-      .click();
+    await press(watch.getByRole("button").nth(index + 1));
     await look(`detail-${name}`, "history.chart");
     await back();
   }

@@ -27,21 +27,25 @@ export const button = (name) => screen.getByRole("button", { name });
 export const tapAtOnce = (text) =>
   happen(() => fireEvent.press(screen.getByText(text)));
 
+const hesitate = () => happen(() => jest.advanceTimersByTime(500));
+
 /** Taps each text in turn, too slowly for any two to be a double tap. */
 export async function tap(...texts) {
   for (const text of texts) {
-    await happen(() => jest.advanceTimersByTime(500));
+    await hesitate();
     await tapAtOnce(text);
   }
 }
 
 /** Two taps that both land before the screen has changed. */
-export const doubleTap = (text) =>
-  happen(() => {
+export async function doubleTap(text) {
+  await hesitate();
+  await happen(() => {
     const target = screen.getByText(text);
     fireEvent.press(target);
     fireEvent.press(target);
   });
+}
 
 export const longPress = (slotKey) =>
   happen(() => fireGestureHandler(getByGestureTestId(`long-press-${slotKey}`)));

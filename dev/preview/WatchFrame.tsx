@@ -13,13 +13,14 @@ interface Props {
 
 export function WatchFrame({ scene, device, children }: Props) {
   const { round, ...size } = scene.display;
-  const pressedAtX = useRef(0);
+  const pressedAt = useRef({ x: 0, y: 0 });
 
   // A browser ends a swipe or a long press with a click. Android does not.
   function dropClickAfterGesture(event: MouseEvent) {
+    const { x, y } = pressedAt.current;
     const wasDragged =
       event.detail > 0 &&
-      Math.abs(event.clientX - pressedAtX.current) > TAP_SLOP_PX;
+      Math.hypot(event.clientX - x, event.clientY - y) > TAP_SLOP_PX;
     if (wasDragged || !(event.target as Element).checkVisibility()) {
       event.stopPropagation();
     }
@@ -31,7 +32,9 @@ export function WatchFrame({ scene, device, children }: Props) {
         data-testid="watch"
         className={scene.largeText ? "screen large-text" : "screen"}
         style={size}
-        onPointerDownCapture={({ clientX }) => (pressedAtX.current = clientX)}
+        onPointerDownCapture={({ clientX: x, clientY: y }) => {
+          pressedAt.current = { x, y };
+        }}
         onClickCapture={dropClickAfterGesture}
       >
         {children}

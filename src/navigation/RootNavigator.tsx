@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { ReminderLayer } from "../features/session/components/ReminderLayer";
+import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import { colors } from "../ui/theme";
 import { firstStackAtom, landingAtom } from "./landingAtoms";
 import { ScreenStack } from "./ScreenStack";
@@ -39,15 +40,17 @@ export function RootNavigator() {
   return (
     <GestureDetector gesture={swipeBack}>
       <View collapsable={false} style={styles.fill}>
-        <ReminderLayer>
-          <NavigationContainer
-            ref={navigation}
-            theme={theme}
-            initialState={{ routes: atMount.routes }}
-          >
-            <ScreenStack />
-          </NavigationContainer>
-        </ReminderLayer>
+        <DoubleTapGuard>
+          <ReminderLayer>
+            <NavigationContainer
+              ref={navigation}
+              theme={theme}
+              initialState={{ routes: atMount.routes }}
+            >
+              <ScreenStack />
+            </NavigationContainer>
+          </ReminderLayer>
+        </DoubleTapGuard>
       </View>
     </GestureDetector>
   );

@@ -10,7 +10,7 @@ export type Routes = {
 
   Postures: { nearDuplicateId?: string } | undefined;
   Slot: { slot: Slot; listOnly?: boolean };
-  DeleteTemplate: { slot: Slot; id: string; number: number };
+  DeleteTemplate: { id: string; number: number };
   Training: { slot: Slot };
 
   Session: undefined;

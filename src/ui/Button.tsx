@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 
 import { Icon, type IconName } from "./Icon";
 import { sizes, spacing } from "./spacing";
 import { Text } from "./Text";
 import { colors } from "./theme";
+import { Touchable } from "./Touchable";
 import { useScreenShape } from "./useScreenShape";
 
 const TONES = {
@@ -39,11 +39,9 @@ export function Button({
   const isCompact = shape === "compact";
 
   return (
-    <TouchableRipple
-      role="button"
-      borderless
+    <Touchable
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       rippleColor={`${colors[ink]}33`}
       style={[
         styles.button,
@@ -62,7 +60,7 @@ export function Button({
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

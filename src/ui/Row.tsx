@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { type AccessibilityProps, StyleSheet, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 
 import { Icon, type IconName } from "./Icon";
 import { sizes, spacing } from "./spacing";
 import { Text } from "./Text";
 import { type Color, colors } from "./theme";
+import { Touchable } from "./Touchable";
 
 interface Props extends AccessibilityProps {
   title: string;
@@ -38,12 +38,11 @@ export function Row({
   const titleColor = destructive ? "error" : "onSurface";
 
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
       {...accessibility}
-      borderless
+
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.row, highlighted && styles.highlighted]}
     >
       <View style={styles.content}>
@@ -69,7 +68,7 @@ export function Row({
         </View>
         {trailing}
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -40,6 +40,17 @@ describe("the reminder overlay", () => {
     expect(app.live().record.state).toBe("running");
   });
 
+  it("takes no answer from a tap that lands as it appears", async () => {
+    const app = await openInSession();
+    await tap("Pause", "Resume");
+    await happen(() => jest.advanceTimersByTime(1000));
+    await app.pass(11);
+
+    await tapAtOnce("False alarm");
+
+    expect(await app.saved("events")).toMatchObject([{ feedback: "none" }]);
+  });
+
   it("covers another screen, and returns to Session when answered", async () => {
     const app = await openInSession();
     await app.pressBack();

@@ -18,7 +18,7 @@ export function ClearHistoryScreen({
       confirmLabel={t("history.clearConfirm")}
       onConfirm={() => {
         clearHistory();
-        navigation.popTo("History");
+        navigation.goBack();
       }}
       onCancel={navigation.goBack}
     />

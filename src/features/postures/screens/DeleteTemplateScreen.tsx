@@ -11,7 +11,7 @@ export function DeleteTemplateScreen({
 }: ScreenProps<"DeleteTemplate">) {
   const { t } = useTranslation();
   const deleteTemplate = useSetAtom(deleteTemplateAtom);
-  const { slot, id, number } = route.params;
+  const { id, number } = route.params;
 
   return (
     <ConfirmScreen
@@ -21,7 +21,7 @@ export function DeleteTemplateScreen({
       confirmLabel={t("common.delete")}
       onConfirm={() => {
         deleteTemplate(id);
-        navigation.popTo("Slot", { slot }, { merge: true });
+        navigation.goBack();
       }}
       onCancel={navigation.goBack}
     />

@@ -54,11 +54,7 @@ export function SlotScreen({ navigation, route }: ScreenProps<"Slot">) {
           trailing={<Icon name="delete" color="onSurfaceVariant" />}
           accessibilityHint={t("postures.deleteHint")}
           onPress={() =>
-            navigation.navigate("DeleteTemplate", {
-              slot,
-              id,
-              number: index + 1,
-            })
+            navigation.navigate("DeleteTemplate", { id, number: index + 1 })
           }
         />
       ))}

@@ -3,7 +3,6 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useWatch } from "../../../core/platform/useWatch";
-import { useDoubleTapGuard } from "../../../ui/useDoubleTapGuard";
 import { useTimeout } from "../../../ui/useTimeout";
 import { shownReminderAtom } from "../atoms";
 import { useReminders } from "../hooks/useReminders";
@@ -14,14 +13,12 @@ export function ReminderLayer({ children }: PropsWithChildren) {
   const { device } = useWatch();
   const reminders = useReminders();
   const reminder = useAtomValue(shownReminderAtom);
-  // Pause and End lie right beneath the overlay's buttons.
-  const guard = useDoubleTapGuard({ raised: false });
 
   // Ticks withdraw an old reminder, but none come once the session is over.
-  const expires = reminder?.expires ?? 0;
+  const firesAt = reminder?.expires ?? 0;
   useTimeout(
-    () => reminders.withdrawIfExpired(expires),
-    reminder && expires - device.now(),
+    () => reminders.withdrawIfExpired(firesAt),
+    reminder && firesAt - device.now(),
   );
 
   return (
@@ -29,16 +26,13 @@ export function ReminderLayer({ children }: PropsWithChildren) {
       <View
         collapsable={false}
         aria-hidden={reminder !== null}
-        style={[styles.screens, guard.style]}
+        style={styles.screens}
       >
         {children}
       </View>
       {reminder && (
         <ReminderOverlay
-          onAnswer={(answer) => {
-            guard.raise();
-            reminders.answer(reminder.id, answer);
-          }}
+          onAnswer={(answer) => reminders.answer(reminder.id, answer)}
         />
       )}
     </>

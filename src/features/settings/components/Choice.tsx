@@ -3,7 +3,6 @@ import { useSetAtom } from "jotai";
 
 import { changeSettingsAtom } from "../../../atoms/settingsAtoms";
 import type { Settings } from "../../../models/Settings";
-import type { ScreenProps } from "../../../navigation/types";
 import { Icon } from "../../../ui/Icon";
 import { Row } from "../../../ui/Row";
 
@@ -17,7 +16,7 @@ interface Props {
 
 /** One value of a setting. A tap applies it and returns to Settings. */
 export function Choice({ change, chosen, ...row }: Props) {
-  const navigation = useNavigation<ScreenProps<"Settings">["navigation"]>();
+  const navigation = useNavigation();
   const changeSettings = useSetAtom(changeSettingsAtom);
 
   return (
@@ -35,8 +34,11 @@ export function Choice({ change, chosen, ...row }: Props) {
         )
       }
       onPress={() => {
-        changeSettings(change);
-        navigation.popTo("Settings");
+        // What is in effect may not be what is stored, as with notifications denied.
+        if (!chosen) {
+          changeSettings(change);
+        }
+        navigation.goBack();
       }}
     />
   );

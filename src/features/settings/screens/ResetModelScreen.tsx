@@ -16,7 +16,7 @@ export function ResetModelScreen({ navigation }: ScreenProps<"ResetModel">) {
       confirmLabel={t("settings.resetConfirm")}
       onConfirm={() => {
         resetModel();
-        navigation.popTo("Settings");
+        navigation.goBack();
       }}
       onCancel={navigation.goBack}
     />

@@ -1,0 +1,20 @@
+import { useSetAtom } from "jotai";
+import { TouchableRipple, type TouchableRippleProps } from "react-native-paper";
+
+import { tapAtom } from "./DoubleTapGuard";
+
+interface Props extends TouchableRippleProps {
+  onPress: () => void;
+}
+
+export function Touchable({ onPress, ...rest }: Props) {
+  const tap = useSetAtom(tapAtom);
+  return (
+    <TouchableRipple
+      role="button"
+      borderless
+      {...rest}
+      onPress={() => tap(onPress)}
+    />
+  );
+}
