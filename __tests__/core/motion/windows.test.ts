@@ -153,6 +153,26 @@ describe("windows", () => {
     expect(windowing.slices.size).toBeLessThanOrEqual(11);
   });
 
+  it("need no more memory while only the gyroscope delivers", () => {
+    const samples = [
+      makeSample(0),
+      ...steady(0, 60_000, { sensor: "gyroscope" }),
+    ];
+
+    const { windowing } = addSamples(NO_SAMPLES_YET, samples);
+
+    expect(windowing.slices.size).toBeLessThanOrEqual(11);
+  });
+
+  it("start afresh when time falls back by a second", () => {
+    const samples = [...steady(0, 2000, { x: G }), ...steady(1000, 1500)];
+
+    expect(windowsOf(samples).at(-1)).toMatchObject({
+      t: 1500,
+      gravity: [0, 0, expect.closeTo(1)],
+    });
+  });
+
   it("do not depend on how the samples are batched", () => {
     const reading = fc.record({
       sensor: fc.constantFrom("accelerometer", "accelerometer", "gyroscope"),

@@ -34,12 +34,15 @@ export function addSamples(before: Windowing, samples: Sample[]) {
     const number = Math.floor(sample.t / SLICE_MS);
     if (sample.sensor === "accelerometer" && opensSlice(number, open)) {
       windows.push(...windowsBetween(slices, open ?? number, number));
-      forgetDistantSlices(slices, number);
+      forgetOldSlices(slices, open ?? number, number);
       open = number;
     }
-    const slice = slices.get(number) ?? emptySlice();
-    addToSlice(slice, sample);
-    slices.set(number, slice);
+    // The gyroscope can run on while the accelerometer is out. No window needs that.
+    if (open !== null && isWithinASecond(number, open)) {
+      const slice = slices.get(number) ?? emptySlice();
+      addToSlice(slice, sample);
+      slices.set(number, slice);
+    }
   }
   return { windowing: { slices, open }, windows };
 }
@@ -79,10 +82,15 @@ function slicesBefore(slices: Map<number, Slice>, end: number): Slice[] {
   return second;
 }
 
-function forgetDistantSlices(slices: Map<number, Slice>, open: number) {
+function forgetOldSlices(slices: Map<number, Slice>, from: number, to: number) {
+  const timeFellBack = to < from;
   for (const number of slices.keys()) {
-    if (Math.abs(number - open) > SLICES_PER_WINDOW) {
+    if (timeFellBack || !isWithinASecond(number, to)) {
       slices.delete(number);
     }
   }
+}
+
+function isWithinASecond(number: number, open: number): boolean {
+  return Math.abs(number - open) <= SLICES_PER_WINDOW;
 }

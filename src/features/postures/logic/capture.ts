@@ -1,5 +1,5 @@
-import { secondsDue } from "../../../core/motion/secondsDue";
 import type { SensedSecond } from "../../../core/platform/types";
+import { secondsDue } from "../../../core/secondsDue";
 import type { MotionWindow } from "../../../models/MotionWindow";
 import { type CaptureResult, measurePose } from "./pose";
 

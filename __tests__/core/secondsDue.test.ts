@@ -1,4 +1,4 @@
-import { secondsDue } from "../../../src/core/motion/secondsDue";
+import { secondsDue } from "../../src/core/secondsDue";
 
 it.each([
   [-500, 0],
