@@ -1,5 +1,5 @@
 /** Steps of a 4 dp grid. */
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12 } as const;
 
 export const sizes = {
   target: 48,

@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
       <Row
         icon="repeat"
         title={t("settings.rounds")}
-        detail={`${rounds} · ${t("settings.minutes", { value: rounds * ROUND_MINUTES })}`}
+        detail={`${t("common.rounds", { count: rounds })} · ${t("settings.minutes", { value: rounds * ROUND_MINUTES })}`}
         onPress={() => navigation.navigate("Rounds")}
       />
       <Row
