@@ -37,7 +37,11 @@ const layerRules = LAYERS.map((layer, index) =>
 
 module.exports = [
   { ignores: ["**/build/**", "coverage/**", "test-results/**"] },
-  ...reactNativeConfig,
+  ...reactNativeConfig.map((config) =>
+    config.files?.includes("**/*.ts")
+      ? { ...config, files: [...config.files, "**/*.mts"] }
+      : config,
+  ),
   {
     plugins: { "simple-import-sort": simpleImportSort },
     rules: {

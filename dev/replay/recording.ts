@@ -4,6 +4,9 @@ import { parse } from "csv-parse/sync";
 
 import { packSamples } from "../monitorModule.fake";
 
+/** Any more is a wild timestamp, not a late sample. */
+const MAX_FALL_BACK_SEC = 30;
+
 type Row = Record<string, string | undefined>;
 
 /** A recording as the watch would deliver it: one batch of samples a second. */
@@ -22,9 +25,15 @@ export function readRecording(path: string): Recording {
 
   const batches = new Map<number, number[]>();
   let second = 0;
-  for (const { t, samples } of rows) {
+  for (const [index, { t, samples }] of rows.entries()) {
+    const rowSecond = Math.floor((t - firstMs) / 1000);
+    if (second - rowSecond > MAX_FALL_BACK_SEC) {
+      throw new Error(
+        `${path}: row ${index + 1}: t_s falls back by ${second - rowSecond} s`,
+      );
+    }
     // A row whose time runs backwards still arrives after the one before it.
-    second = Math.max(second, Math.floor((t - firstMs) / 1000));
+    second = Math.max(second, rowSecond);
     batches.set(second, [...(batches.get(second) ?? []), ...samples]);
   }
   return { seconds: second, samplesIn: (index) => batches.get(index) ?? [] };
