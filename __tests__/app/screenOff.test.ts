@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { WRISTS } from "../../dev/wrists";
 import { launch, launchInSession, watchWith } from "../support/launch";
-import { openApp, openInSession, tap } from "../support/openApp";
+import { happen, openApp, openInSession, tap } from "../support/openApp";
 
 describe("a session with the React tree unmounted and JS timers frozen", () => {
   async function leftFor(seconds) {
@@ -63,6 +63,19 @@ it("a capture finishes with the React tree unmounted, and a new activity can sav
   expect(screen.getByText("Trained · 1")).toBeVisible();
 });
 
+it("a tick that was on its way as the wearer returned does not freeze the screen", async () => {
+  const app = await openInSession();
+  const { device, ticker } = app.watch;
+  device.clockMs += 1000;
+
+  await app.comeBack();
+  await happen(() =>
+    ticker.emit({ now: device.now(), worn: true, inFront: false }),
+  );
+
+  expect(screen.getByText("1 / 3 · 00:01")).toBeVisible();
+});
+
 it("the services set no JS timer", async () => {
   jest.clearAllTimers();
   const app = await launch();
@@ -93,6 +106,17 @@ describe("after the process is killed", () => {
     await openApp(app.killed());
 
     expect(screen.getByText("Session done")).toBeVisible();
+  });
+
+  it("closing Summary takes down a notification that was left behind", async () => {
+    const app = await launchInSession();
+    app.watch.device.leaveApp();
+    await app.pass(11);
+    const next = await openApp(app.killed());
+
+    await tap("Done");
+
+    expect(next.watch.notifier.showing).toBeNull();
   });
 
   it("a Summary that was closed does not come back", async () => {

@@ -38,6 +38,14 @@ describe("a failed write", () => {
     expect(await app.saved("settings")).toMatchObject([{ rounds: 6 }]);
   });
 
+  it("is tried again when the wearer returns", async () => {
+    const app = await failedToSaveSixRounds();
+
+    app.watch.device.returnToApp();
+
+    expect(await app.saved("settings")).toMatchObject([{ rounds: 6 }]);
+  });
+
   it("does not stop a session from reminding", async () => {
     const app = await launchInSession();
     app.watch.storage.failsToWrite = true;

@@ -62,7 +62,11 @@ export async function launch(watch = watchWith()) {
     },
 
     /** What the next process finds if this one is killed now. */
-    killed: () => new FakeWatch(watch.storage.snapshot()),
+    killed() {
+      const next = new FakeWatch(watch.storage.snapshot());
+      next.notifier.showing = watch.notifier.showing;
+      return next;
+    },
   };
 }
 

@@ -26,7 +26,11 @@ export function startRuntime(watch: Watch) {
   );
 
   // The first to hear a tick, so that screens are held before it changes anything.
-  ticker.onTick(({ inFront }) => store.set(inFrontAtom, inFront));
+  // One that was on its way as the wearer returned must not hold them again.
+  let lastReturn = 0;
+  ticker.onTick(({ inFront, now }) =>
+    store.set(inFrontAtom, inFront || now <= lastReturn),
+  );
 
   const persistence = createPersistence(store, watch.storage);
   const sensing = createSensing(watch, translator);
@@ -57,8 +61,11 @@ export function startRuntime(watch: Watch) {
   function catchUp() {
     store.set(systemLanguagesAtom, device.languages());
     access.refresh();
+    persistence.retryFailedWrites();
     session.endIfStale();
-    reminders.withdrawIfExpired(device.now());
+    training.endIfStale();
+    lastReturn = device.now();
+    reminders.withdrawIfExpired(lastReturn);
     store.set(inFrontAtom, true);
   }
 

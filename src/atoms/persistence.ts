@@ -74,5 +74,10 @@ export function createPersistence(store: Store, storage: KeyValueStorage) {
     mayWrite = true;
   }
 
-  return { load, wipe, settled: writer.settled };
+  return {
+    load,
+    wipe,
+    retryFailedWrites: writer.retry,
+    settled: writer.settled,
+  };
 }

@@ -102,6 +102,14 @@ describe("with notifications denied", () => {
     expect(screen.getByRole("radio", { name: "Both" })).toBeDisabled();
   });
 
+  it("a tap on the ticked Haptic does not replace the stored choice", async () => {
+    const app = await openApp(without("notifier"));
+
+    await tap("Settings", "Alert style", "Haptic");
+
+    expect(await app.saved("settings")).toMatchObject([{ alertStyle: "both" }]);
+  });
+
   it("the stored choice is back in effect once they are allowed", async () => {
     const app = await openApp(without("notifier"));
     await tap("Settings");

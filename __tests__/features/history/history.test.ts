@@ -60,6 +60,14 @@ describe("History", () => {
     expect(screen.getByText("Some records could not be read.")).toBeVisible();
   });
 
+  it("stops saying so once history is cleared", async () => {
+    await openHistory({ sessions: [makeSession(), "corrupt"] });
+
+    await tap("Clear history", "Clear");
+
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+
   it("is empty once Clear history is confirmed", async () => {
     await openHistory({ sessions: [makeSession()] });
 

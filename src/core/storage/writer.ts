@@ -15,6 +15,10 @@ export function createWriter(
 
   function queue(key: string, change: () => Promise<void>) {
     unsaved.set(key, change);
+    flushSoon();
+  }
+
+  function flushSoon() {
     if (!isFlushQueued) {
       isFlushQueued = true;
       flushing = flushing.then(flush);
@@ -44,6 +48,7 @@ export function createWriter(
     remove(key: string) {
       queue(key, () => storage.removeItem(key));
     },
+    retry: flushSoon,
     /** Resolves once every change so far has landed or failed. */
     settled: () => flushing,
   };

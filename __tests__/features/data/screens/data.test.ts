@@ -72,3 +72,12 @@ it("a double tap on Delete all data does not answer its own question", async () 
 
   expect(await app.saved("templates")).toHaveLength(1);
 });
+
+it("the notice says so when Delete all data could not finish", async () => {
+  const app = await openApp();
+  app.watch.storage.failsToWrite = true;
+
+  await tap("Settings", "Delete all data", "Delete");
+
+  expect(screen.getByText(/aren’t saved yet/)).toBeVisible();
+});

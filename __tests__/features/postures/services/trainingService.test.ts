@@ -1,4 +1,5 @@
 import { WRISTS } from "../../../../dev/wrists";
+import { trainingAtom } from "../../../../src/features/postures/atoms";
 import { makeTemplate, times } from "../../../support/builders";
 import {
   launch,
@@ -61,6 +62,42 @@ describe("a capture", () => {
     await app.training.start(SLOT);
 
     expect(app.watch.ticker.state).toBe("stopped");
+  });
+
+  it("is not restarted by a second Start", async () => {
+    const app = await capturingFor(5);
+
+    await app.training.start(SLOT);
+
+    expect(app.store.get(trainingAtom).capture.elapsedSec).toBe(5);
+  });
+
+  it("whose ticks stopped for good is rejected when the wearer looks", async () => {
+    const app = await capturingFor(5);
+    app.watch.ticker.stop();
+    await app.pass(7);
+
+    app.watch.device.returnToApp();
+
+    expect(app.store.get(trainingAtom).capture.reason).toBe("tooLittleData");
+  });
+
+  it("is dropped by Delete all data", async () => {
+    const app = await capturingFor(11);
+
+    app.data.deleteAll();
+
+    expect(app.training.save()).toBeNull();
+  });
+
+  it("that is left while the service is starting never begins", async () => {
+    const app = await launch();
+    const starting = app.training.start(SLOT);
+
+    app.training.discard();
+    await starting;
+
+    expect(app.store.get(trainingAtom)).toBeNull();
   });
 
   it("does not take the sensors from a session", async () => {

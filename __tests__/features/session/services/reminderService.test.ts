@@ -135,6 +135,14 @@ describe("a notification's answer on a cold start", () => {
     expect(await third.saved("templates")).toMatchObject([{ falseCount: 1 }]);
   });
 
+  it("closes the notification", async () => {
+    const { app, id } = await reminded();
+
+    const next = await coldStart(app.killed(), id);
+
+    expect(next.watch.notifier.showing).toBeNull();
+  });
+
   it("waits out a failed read", async () => {
     const { app, id } = await reminded();
     const watch = app.killed();
@@ -164,6 +172,15 @@ describe("an unanswered reminder", () => {
       { feedback: "none" },
       { id: app.waiting().id },
     ]);
+  });
+
+  it("takes its notification with it when the newer one shows none", async () => {
+    const { app } = await reminded();
+
+    app.watch.device.returnToApp();
+    await app.pass(25);
+
+    expect(app.watch.notifier.showing).toBeNull();
   });
 
   it("waits for five minutes and no longer", async () => {

@@ -154,6 +154,21 @@ describe("a running session", () => {
     ]);
   });
 
+  it.each(["pause", "end"])(
+    "whose ticks stopped for good is interrupted on %s",
+    async (command) => {
+      const app = await launchInSession();
+      app.watch.ticker.stop();
+      await app.pass(31);
+
+      app.session[command]();
+
+      expect(await app.saved("sessions")).toMatchObject([
+        { state: "interrupted" },
+      ]);
+    },
+  );
+
   it("is found interrupted if its ticks stopped for good", async () => {
     const app = await launchInSession();
     app.watch.ticker.stop();
@@ -205,6 +220,17 @@ describe("a paused session", () => {
     await app.session.resume();
 
     expect(app.watch.ticker.limitSec).toBe(1700 + 60);
+  });
+
+  it("keeps the watch awake until the pause is written", async () => {
+    const app = await launchInSession();
+    await app.pass(1);
+    holdNextWrite(app.watch);
+
+    app.session.pause();
+    await app.pass(3);
+
+    expect(app.watch.ticker.state).toBe("ticking");
   });
 
   it("keeps ticking if it is resumed before the pause was written", async () => {

@@ -2,16 +2,15 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { shownHasLiveSessionAtom } from "../../../atoms/historyAtoms";
-import { shownFailedSavesAtom } from "../../../atoms/storageStatusAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
 import { inSlot, SLOTS } from "../../../models/Slot";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
 import { ListScreen } from "../../../ui/ListScreen";
-import { Note } from "../../../ui/Note";
 import { Row } from "../../../ui/Row";
 import { Segments } from "../../../ui/Segments";
+import { UnsavedNote } from "../../data/components/UnsavedNote";
 import { useSession } from "../../session/hooks/useSession";
 import { StartSession } from "../components/StartSession";
 
@@ -19,7 +18,6 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">) {
   const { t } = useTranslation();
   const session = useSession();
   const hasLiveSession = useAtomValue(shownHasLiveSessionAtom);
-  const hasUnsavedChanges = useAtomValue(shownFailedSavesAtom) > 0;
   const templates = useAtomValue(templatesAtom);
   const trained = SLOTS.filter(
     (slot) => inSlot(templates, slot).length > 0,
@@ -47,7 +45,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">) {
           }
         />
       )}
-      {hasUnsavedChanges && <Note icon="alert">{t("data.unsaved")}</Note>}
+      <UnsavedNote />
       <Row
         icon="bed"
         title={t("postures.title")}

@@ -8,6 +8,7 @@ import { Icon } from "../../../ui/Icon";
 import { ListScreen } from "../../../ui/ListScreen";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
+import { UnsavedNote } from "../../data/components/UnsavedNote";
 
 const POINTS = [
   { icon: "medical", text: "notice.notMedical" },
@@ -21,6 +22,8 @@ export function NoticeScreen() {
   const changeSettings = useSetAtom(changeSettingsAtom);
   return (
     <ListScreen title={t("notice.title")}>
+      {/* Delete all data lands here even when it could not remove a key. */}
+      <UnsavedNote />
       {POINTS.map(({ icon, text }) => (
         <View key={text} style={styles.point}>
           <Icon name={icon} size={18} />

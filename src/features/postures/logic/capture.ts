@@ -45,3 +45,8 @@ export function advanceCapture(
     pulse: before.elapsedSec < pulseSec && elapsedSec >= pulseSec,
   };
 }
+
+/** Whether the capture's last tick is over a second late. */
+export function isOverdue({ began }: RunningCapture, now: number): boolean {
+  return secondsDue(began, now) > COUNTDOWN_SEC + CAPTURE_SEC;
+}

@@ -14,7 +14,9 @@ import {
   beginCapture,
   CAPTURE_SEC,
   COUNTDOWN_SEC,
+  isOverdue,
 } from "../logic/capture";
+import { measurePose } from "../logic/pose";
 import { isNearDuplicate, isSlotFull } from "../logic/templates";
 
 export type TrainingService = ReturnType<typeof createTrainingService>;
@@ -66,6 +68,21 @@ export function createTrainingService(
     }
   }
 
+  /** No tick comes to end a capture whose service died. */
+  function endIfStale() {
+    const training = store.get(trainingAtom);
+    if (
+      training?.capture.phase === "running" &&
+      isOverdue(training.capture, device.now())
+    ) {
+      store.set(trainingAtom, {
+        ...training,
+        capture: measurePose(training.capture.windows),
+      });
+      stopSensing();
+    }
+  }
+
   /** Returns null if there is no pose to save, as on a second tap. */
   function save() {
     const training = store.get(trainingAtom);
@@ -98,5 +115,5 @@ export function createTrainingService(
     lease = null;
   }
 
-  return { start, save, discard };
+  return { start, endIfStale, save, discard };
 }

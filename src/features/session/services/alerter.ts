@@ -65,7 +65,7 @@ export function createAlerter(
         break;
       case "vibratingNotification":
         if (!(await succeedsInTime(notify(reminder, now, true), now))) {
-          // Were it to arrive late, it would buzz a second time.
+          // Native calls run in order, so this silences a late notification as it lands.
           notifier.cancel();
           haptics.pulse();
         }

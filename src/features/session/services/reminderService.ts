@@ -21,6 +21,9 @@ export function createReminderService(
   let delivering = Promise.resolve();
 
   function raise(cause: Omit<ReminderEvent, "id" | "feedback">, tick: Tick) {
+    if (store.get(waitingReminderAtom)) {
+      withdraw();
+    }
     const id = device.randomUuid();
     const reminder = { id, expires: tick.now + REMINDER_LIFETIME_MS };
     delivering = alerter.deliver(

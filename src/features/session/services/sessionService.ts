@@ -99,6 +99,7 @@ export function createSessionService({
   }
 
   function pause() {
+    endIfStale();
     const live = current();
     if (live?.record.state === "running") {
       step(live, pauseSession(live, thisMoment()));
@@ -107,6 +108,7 @@ export function createSessionService({
 
   /** Rejects, and stays paused, if the sensors do not start. */
   async function resume() {
+    endIfStale();
     const live = current();
     if (live?.record.state !== "paused") {
       return;
@@ -121,6 +123,7 @@ export function createSessionService({
   }
 
   function end() {
+    endIfStale();
     const live = current();
     if (live) {
       step(live, endEarly(live, thisMoment()));
