@@ -1,8 +1,9 @@
 import fc from "fast-check";
 
-import { STANDARD_GRAVITY as G } from "../../../src/core/motion/slices";
 import { addSamples, NO_SAMPLES_YET } from "../../../src/core/motion/windows";
 import { makeSample, numbered } from "../../support/builders";
+
+const G = 9.80665;
 
 const windowsOf = (samples) => addSamples(NO_SAMPLES_YET, samples).windows;
 const endsOf = (samples) => windowsOf(samples).map(({ t }) => t);
@@ -67,6 +68,12 @@ describe("windows", () => {
     ];
 
     expect(windowsOf(samples).at(-1).rotationRate).toBeCloseTo(0.5, 9);
+  });
+
+  it("leave out a gyroscope sample from just after their end", () => {
+    const samples = [...steady(0, 900), gyro(1000, { x: 3 }), makeSample(1000)];
+
+    expect(windowsOf(samples).at(-1).rotationRate).toBe(0);
   });
 
   it("show no rotation on a watch with no gyroscope", () => {

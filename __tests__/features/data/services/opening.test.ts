@@ -48,6 +48,16 @@ it("data stored in format 1 opens whole", async () => {
   expect(store.get(eventsAtom)).toEqual(format1["sidelong.events"].records);
 });
 
+it("a round of all zeros is no corrupt record", async () => {
+  const rounds = [makeRound({ elapsedSec: 0, matchedSec: 0, reminders: 0 })];
+
+  const { store } = await launch(
+    watchWith({ sessions: [makeSession({ rounds })] }),
+  );
+
+  expect(store.get(sessionsAtom)).toMatchObject([{ rounds }]);
+});
+
 it("a first launch reports nothing unreadable", async () => {
   expect((await launch(new FakeWatch())).store.get(someUnreadableAtom)).toBe(
     false,

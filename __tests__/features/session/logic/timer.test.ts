@@ -124,6 +124,10 @@ describe("a reliable match", () => {
 });
 
 describe("the accumulator", () => {
+  it("starts at 0", () => {
+    expect(sessionPlayer().live.timer.accumulatedSec).toBe(0);
+  });
+
   it.each([{ side: "right" }, { hand: "right" }])(
     "starts again on a change to %j",
     (change) => {

@@ -46,7 +46,7 @@ export function advanceCapture(
   };
 }
 
-/** Whether the capture's last tick is over a second late. */
+/** Whether the capture's last tick is a second late or more. */
 export function isOverdue({ began }: RunningCapture, now: number): boolean {
   return secondsDue(began, now) > COUNTDOWN_SEC + CAPTURE_SEC;
 }
