@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
-const PORT = 5183;
+const PORT = 5173;
 
 export default defineConfig({
   fullyParallel: true,
@@ -24,5 +24,8 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${PORT} --strictPort`,
     port: PORT,
+    // Vite allows one server a project, and needs a signal to give up its lock.
+    reuseExistingServer: !process.env.CI,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 5000 },
   },
 });
