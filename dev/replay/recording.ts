@@ -44,7 +44,9 @@ function readRows(path: string) {
     return parse<Row>(readFileSync(path), {
       bom: true,
       columns: true,
+      record_delimiter: ["\r\n", "\n", "\r"],
       skip_empty_lines: true,
+      skip_records_with_empty_values: true,
       trim: true,
     }).map(toSamples);
   } catch (error) {
