@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import {
   Animated,
   type StyleProp,
@@ -19,6 +19,14 @@ interface Props {
 export function Scroller({ children, contentStyle }: Props) {
   const { width, sideMargin } = useScreenShape();
   const [offset] = useState(() => new Animated.Value(0));
+  // Session renders every second, and each new event is attached natively.
+  const trackOffset = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { y: offset } } }], {
+        useNativeDriver: true,
+      }),
+    [offset],
+  );
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
 
@@ -27,10 +35,7 @@ export function Scroller({ children, contentStyle }: Props) {
       <Animated.ScrollView
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={Animated.event(
-          [{ nativeEvent: { contentOffset: { y: offset } } }],
-          { useNativeDriver: true },
-        )}
+        onScroll={trackOffset}
         onLayout={({ nativeEvent }) =>
           setViewportHeight(nativeEvent.layout.height)
         }

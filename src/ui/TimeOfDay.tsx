@@ -2,14 +2,14 @@ import { useEffect, useReducer } from "react";
 
 import { useWatch } from "../core/platform/useWatch";
 import { Caption } from "./Caption";
-import { useDateFormat } from "./useDateFormat";
+import { useTimeFormat } from "./dateFormats";
 import { useTimeout } from "./useTimeout";
 
 const MINUTE_MS = 60_000;
 
 export function TimeOfDay() {
   const { device } = useWatch();
-  const { timeOfDay } = useDateFormat();
+  const timeOfDay = useTimeFormat();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const now = Date.now();
   useTimeout(redraw, MINUTE_MS - (now % MINUTE_MS));

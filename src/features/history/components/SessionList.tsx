@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PastSession } from "../../../models/Session";
+import { useDayAndTimeFormat } from "../../../ui/dateFormats";
 import { Row } from "../../../ui/Row";
-import { useDateFormat } from "../../../ui/useDateFormat";
 import { totalOf } from "../../session/logic/rounds";
 
 // A short first page opens at once, and keeps "Clear history" within reach.
@@ -24,7 +24,7 @@ interface Props {
 
 export function SessionList({ sessions, onOpen }: Props) {
   const { t } = useTranslation();
-  const { dayAndTime } = useDateFormat();
+  const dayAndTime = useDayAndTimeFormat();
   const [shown, setShown] = useState(FIRST_PAGE);
   const newestFirst = sessions.slice(-shown).reverse();
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "../../../navigation/types";
 import { Caption } from "../../../ui/Caption";
 import { Card } from "../../../ui/Card";
+import { useDayAndTimeFormat } from "../../../ui/dateFormats";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Stat } from "../../../ui/Stat";
-import { useDateFormat } from "../../../ui/useDateFormat";
 import { SessionStats } from "../../session/components/SessionStats";
 import { usePastSession } from "../../session/hooks/usePastSession";
 import { roundsCompleted } from "../../session/logic/rounds";
@@ -13,7 +13,7 @@ import { RoundsChart } from "../components/RoundsChart";
 
 export function SessionDetailScreen({ route }: ScreenProps<"SessionDetail">) {
   const { t } = useTranslation();
-  const { dayAndTime } = useDateFormat();
+  const dayAndTime = useDayAndTimeFormat();
   const session = usePastSession(route.params.sessionId);
   if (!session) {
     return null;

@@ -8,16 +8,16 @@ import { inSlot, slotKey } from "../../../models/Slot";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
+import { useDayAndTimeFormat } from "../../../ui/dateFormats";
 import { Icon } from "../../../ui/Icon";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Note } from "../../../ui/Note";
 import { Row } from "../../../ui/Row";
-import { useDateFormat } from "../../../ui/useDateFormat";
 import { isSlotFull } from "../logic/templates";
 
 export function SlotScreen({ navigation, route }: ScreenProps<"Slot">) {
   const { t } = useTranslation();
-  const { dayAndTime } = useDateFormat();
+  const dayAndTime = useDayAndTimeFormat();
   const { slot, listOnly } = route.params;
   const templates = inSlot(useAtomValue(templatesAtom), slot);
   const hasLiveSession = useAtomValue(shownHasLiveSessionAtom);
