@@ -1,13 +1,11 @@
-import type { AppStateStatic, Linking } from "react-native";
+import type { Linking } from "react-native";
 
 import { type Answer, ANSWERS } from "../../../models/ReminderEvent";
+import type { Device } from "../types";
 
 const ANSWER_URL = /^sidelong:\/\/reminder\/([^/]+)\/([^/]+)$/;
 
-export interface LinkModules {
-  linking: Pick<Linking, "addEventListener" | "getInitialURL">;
-  appState: Pick<AppStateStatic, "addEventListener">;
-}
+export type Links = Pick<Linking, "addEventListener" | "getInitialURL">;
 
 /** Android merges intents that differ only in extras, so the URL says it all. */
 export function answerUrl(reminderId: string, answer: Answer): string {
@@ -16,7 +14,8 @@ export function answerUrl(reminderId: string, answer: Answer): string {
 
 /** Hears the notification's buttons, whatever state they find the app in. */
 export function onAnswerLink(
-  { linking, appState }: LinkModules,
+  linking: Links,
+  device: Device,
   listener: (reminderId: string, answer: Answer) => void,
 ) {
   let lastInitialUrl: string | null = null;
@@ -37,15 +36,12 @@ export function onAnswerLink(
     }
   }
 
-  const subscriptions = [
-    linking.addEventListener("url", ({ url }) => open(url)),
-    // A button that starts a new activity in a living process sends no URL event.
-    appState.addEventListener("change", (state) => {
-      if (state === "active") {
-        openInitialUrl();
-      }
-    }),
-  ];
+  const urlEvents = linking.addEventListener("url", ({ url }) => open(url));
+  // A button that starts a new activity in a living process sends no URL event.
+  const stopRereading = device.onReturn(openInitialUrl);
   openInitialUrl();
-  return () => subscriptions.forEach((subscription) => subscription.remove());
+  return () => {
+    urlEvents.remove();
+    stopRereading();
+  };
 }

@@ -2,16 +2,19 @@ import type { PermissionsAndroidStatic } from "react-native";
 
 import { ANSWERS } from "../../../models/ReminderEvent";
 import type { Spec as AlertsModule } from "../native/NativeAlerts";
-import type { Notifier } from "../types";
-import { answerUrl, type LinkModules, onAnswerLink } from "./answerLinks";
+import type { Device, Notifier } from "../types";
+import { answerUrl, type Links, onAnswerLink } from "./answerLinks";
 
-export interface NotifierModules extends LinkModules {
+export interface NotifierModules {
+  linking: Links;
   alerts: AlertsModule;
   permissions: Pick<PermissionsAndroidStatic, "request">;
 }
 
-export function createWearNotifier(modules: NotifierModules): Notifier {
-  const { alerts, permissions } = modules;
+export function createWearNotifier(
+  { alerts, linking, permissions }: NotifierModules,
+  device: Device,
+): Notifier {
   return {
     permission: () =>
       alerts.areNotificationsEnabled() && !alerts.isReminderChannelBlocked()
@@ -41,6 +44,6 @@ export function createWearNotifier(modules: NotifierModules): Notifier {
     },
 
     cancel: () => alerts.cancel(),
-    onAnswer: (listener) => onAnswerLink(modules, listener),
+    onAnswer: (listener) => onAnswerLink(linking, device, listener),
   };
 }

@@ -15,11 +15,12 @@ type WearModules = DeviceModules &
 
 /** Puts the native modules behind the app's own interfaces. */
 export function createWearWatch(modules: WearModules): Watch {
+  const device = createWearDevice(modules);
   return {
     ...createWearSensors(modules.monitor, modules.permissions),
-    notifier: createWearNotifier(modules),
+    notifier: createWearNotifier(modules, device),
     haptics: { pulse: () => modules.alerts.pulse() },
     storage: modules.openStorage(DATABASE_NAME),
-    device: createWearDevice(modules),
+    device,
   };
 }
