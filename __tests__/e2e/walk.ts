@@ -134,7 +134,16 @@ async function settings({ launch, look, tap, back, choose }) {
   await look("alert-style-notifications-off", "access.openSettings");
 }
 
-async function trouble({ launch, look, tap, back, choose, restarted, page }) {
+async function trouble({
+  launch,
+  look,
+  tap,
+  back,
+  choose,
+  wait,
+  restarted,
+  page,
+}) {
   await launch(sampleStores.fullest());
   await tap("postures.title");
   await tap("slots.right/right");
@@ -156,6 +165,11 @@ async function trouble({ launch, look, tap, back, choose, restarted, page }) {
   await choose("Make fail", "Writes");
   await tap("summary.done");
   await look("save-failed", "data.saveFailed");
+  await tap("settings.title");
+  await tap("data.deleteAll");
+  await tap("common.delete");
+  await wait(5);
+  await look("notice-unsaved", "data.unsaved");
 
   await launch(storedAs({ sessions: ["corrupt"] }));
   await tap("history.title");

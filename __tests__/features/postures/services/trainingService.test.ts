@@ -30,6 +30,15 @@ describe("a finished capture", () => {
     expect((await capturingFor(11)).watch.storage.writes).toBe(0);
   });
 
+  it("is stored once when it is saved twice", async () => {
+    const app = await capturingFor(11);
+
+    app.training.save();
+    app.training.save();
+
+    expect(await app.saved("templates")).toHaveLength(1);
+  });
+
   it("is saved as a template with the default threshold", async () => {
     const app = await capturingFor(11);
 

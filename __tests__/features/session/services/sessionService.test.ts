@@ -26,6 +26,14 @@ describe("starting a session", () => {
     expect(app.watch.ticker.state).toBe("stopped");
   });
 
+  it("does nothing while one is running", async () => {
+    const app = await launchInSession();
+
+    await app.session.start();
+
+    expect(await app.saved("sessions")).toHaveLength(1);
+  });
+
   it("keeps the watch awake for a minute longer than the plan at most", async () => {
     const app = await launchInSession(watchWith({ settings: { rounds: 2 } }));
 
