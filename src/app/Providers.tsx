@@ -5,12 +5,6 @@ import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { languageAtom } from "../atoms/settingsAtoms";
-import { WatchContext } from "../core/platform/useWatch";
-import { AccessContext } from "../features/access/hooks/useAccess";
-import { DataContext } from "../features/data/hooks/useData";
-import { TrainingContext } from "../features/postures/hooks/useTraining";
-import { RemindersContext } from "../features/session/hooks/useReminders";
-import { SessionContext } from "../features/session/hooks/useSession";
 import { themes } from "../ui/theme";
 import type { Runtime } from "./startRuntime";
 
@@ -25,29 +19,9 @@ export function Providers({ runtime, children }: Props) {
     <StoreProvider store={runtime.store}>
       <I18nextProvider i18n={runtime.translator}>
         <SafeAreaProvider>
-          <PaperProvider theme={themes[language]}>
-            <Services runtime={runtime}>{children}</Services>
-          </PaperProvider>
+          <PaperProvider theme={themes[language]}>{children}</PaperProvider>
         </SafeAreaProvider>
       </I18nextProvider>
     </StoreProvider>
-  );
-}
-
-function Services({ runtime, children }: Props) {
-  return (
-    <WatchContext value={runtime.watch}>
-      <AccessContext value={runtime.access}>
-        <DataContext value={runtime.data}>
-          <TrainingContext value={runtime.training}>
-            <SessionContext value={runtime.session}>
-              <RemindersContext value={runtime.reminders}>
-                {children}
-              </RemindersContext>
-            </SessionContext>
-          </TrainingContext>
-        </DataContext>
-      </AccessContext>
-    </WatchContext>
   );
 }

@@ -1,6 +1,7 @@
 import { createStore } from "jotai";
 
 import { createPersistence } from "../atoms/persistence";
+import { servicesAtom } from "../atoms/servicesAtom";
 import { languageAtom, systemLanguagesAtom } from "../atoms/settingsAtoms";
 import { inFrontAtom } from "../atoms/shownAtom";
 import { createTranslator } from "../core/i18n/translator";
@@ -17,7 +18,7 @@ export type Runtime = ReturnType<typeof startRuntime>;
 
 /** Builds all that outlives the React tree. Call it once a process. */
 export function startRuntime(watch: Watch) {
-  const { device, notifier, ticker } = watch;
+  const { device, haptics, notifier, ticker } = watch;
   const store = createStore();
 
   const translator = createTranslator(store.get(languageAtom));
@@ -76,14 +77,15 @@ export function startRuntime(watch: Watch) {
   catchUp();
   data.open();
 
-  return {
-    watch,
-    store,
-    translator,
+  const services = {
+    device,
+    haptics,
     access,
     reminders,
     session,
     training,
     data,
   };
+  store.set(servicesAtom, services);
+  return { ...services, watch, store, translator };
 }

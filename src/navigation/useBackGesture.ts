@@ -3,9 +3,8 @@ import { useStore } from "jotai";
 import { useCallback, useEffect, useRef } from "react";
 import { usePanGesture } from "react-native-gesture-handler";
 
-import { useWatch } from "../core/platform/useWatch";
+import { useServices } from "../atoms/servicesAtom";
 import { waitingReminderAtom } from "../features/session/atoms";
-import { useReminders } from "../features/session/hooks/useReminders";
 import type { Routes } from "./types";
 
 /** Android's touch slop. Any later, and a list would claim a slanted swipe first. */
@@ -19,8 +18,8 @@ type Source = "swipe" | "button";
 
 /** Sends the back button, and the swipe that it returns, to one action. */
 export function useBackGesture(navigation: NavigationContainerRef<Routes>) {
-  const { device } = useWatch();
-  const reminders = useReminders();
+  const { device } = useServices();
+  const { reminders } = useServices();
   const store = useStore();
   const last = useRef({ source: "button", now: -Infinity });
 

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from "react";
 
-import { useWatch } from "../core/platform/useWatch";
+import { useServices } from "../atoms/servicesAtom";
 import { Caption } from "./Caption";
 import { useTimeFormat } from "./dateFormats";
 import { useTimeout } from "./useTimeout";
@@ -8,7 +8,7 @@ import { useTimeout } from "./useTimeout";
 const MINUTE_MS = 60_000;
 
 export function TimeOfDay() {
-  const { device } = useWatch();
+  const { device } = useServices();
   const timeOfDay = useTimeFormat();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const now = Date.now();

@@ -1,12 +1,12 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useWatch } from "../core/platform/useWatch";
+import { useServices } from "../atoms/servicesAtom";
 
 /** Formats a time in the app's language, on the watch's 12- or 24-hour clock. */
 export function useTimeFormat(): (date: Date) => string {
   const { language } = useTranslation().i18n;
-  const is24Hour = useWatch().device.uses24HourClock();
+  const is24Hour = useServices().device.uses24HourClock();
 
   return useMemo(() => {
     if (is24Hour) {

@@ -1,12 +1,12 @@
 import { useMemo } from "react";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { useWatch } from "../core/platform/useWatch";
+import { useServices } from "../atoms/servicesAtom";
 import { roundMargins, sizes, spacing } from "./spacing";
 
 /** The column and its margins. Safe-area insets are zero on a round screen. */
 export function useScreenShape() {
-  const { device } = useWatch();
+  const { device } = useServices();
   const frame = useSafeAreaFrame();
 
   return useMemo(() => {

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { useWatch } from "../../../core/platform/useWatch";
+import type { AccessKind } from "../../../atoms/accessAtoms";
+import { useServices } from "../../../atoms/servicesAtom";
 import { Button } from "../../../ui/Button";
 import { Note } from "../../../ui/Note";
-import type { AccessKind } from "../atoms";
 
 interface Props {
   kind: AccessKind;
@@ -12,7 +12,7 @@ interface Props {
 /** Says that a permission is off, and leads to where it is turned on. */
 export function AccessOff({ kind }: Props) {
   const { t } = useTranslation();
-  const { device } = useWatch();
+  const { device } = useServices();
   return (
     <>
       <Note icon={kind === "motion" ? "alert" : "bellOff"}>

@@ -1,6 +1,6 @@
+import { accessAtoms, type AccessKind } from "../../../atoms/accessAtoms";
 import type { Store } from "../../../atoms/store";
 import type { Watch } from "../../../core/platform/types";
-import { accessAtoms, type AccessKind } from "../atoms";
 
 export type AccessService = ReturnType<typeof createAccessService>;
 

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { ConfirmScreen } from "../../../ui/ConfirmScreen";
-import { useData } from "../hooks/useData";
 
 export function DeleteAllScreen({ navigation }: ScreenProps<"DeleteAll">) {
   const { t } = useTranslation();
-  const data = useData();
+  const { data } = useServices();
   return (
     <ConfirmScreen
       icon="delete"

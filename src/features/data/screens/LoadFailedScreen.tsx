@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Row } from "../../../ui/Row";
-import { useData } from "../hooks/useData";
 
 export function LoadFailedScreen({ navigation }: ScreenProps<"LoadFailed">) {
   const { t } = useTranslation();
-  const data = useData();
+  const { data } = useServices();
   return (
     <ListScreen title={t("data.loadFailed")}>
       <Caption>{t("data.loadFailedDetail")}</Caption>

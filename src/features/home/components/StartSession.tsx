@@ -1,10 +1,10 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
+import { accessAtoms } from "../../../atoms/accessAtoms";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
-import { accessAtoms } from "../../access/atoms";
 import { AccessOff } from "../../access/components/AccessOff";
 
 interface Props {

@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { shownHasLiveSessionAtom } from "../../../atoms/historyAtoms";
+import { useServices } from "../../../atoms/servicesAtom";
 import { templatesAtom } from "../../../atoms/templateAtoms";
 import { inSlot, SLOTS } from "../../../models/Slot";
 import type { ScreenProps } from "../../../navigation/types";
@@ -11,12 +12,11 @@ import { ListScreen } from "../../../ui/ListScreen";
 import { Row } from "../../../ui/Row";
 import { Segments } from "../../../ui/Segments";
 import { UnsavedNote } from "../../data/components/UnsavedNote";
-import { useSession } from "../../session/hooks/useSession";
 import { StartSession } from "../components/StartSession";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">) {
   const { t } = useTranslation();
-  const session = useSession();
+  const { session } = useServices();
   const hasLiveSession = useAtomValue(shownHasLiveSessionAtom);
   const templates = useAtomValue(templatesAtom);
   const trained = SLOTS.filter(

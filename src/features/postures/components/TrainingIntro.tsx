@@ -6,8 +6,8 @@ import { Caption } from "../../../ui/Caption";
 import { FixedScreen } from "../../../ui/FixedScreen";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Title } from "../../../ui/Title";
+import { useAskForAccess } from "../../../ui/useAskForAccess";
 import { AccessOff } from "../../access/components/AccessOff";
-import { useAccess } from "../../access/hooks/useAccess";
 import { SlotPictogram } from "./SlotPictogram";
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 
 export function TrainingIntro({ slot, onStart }: Props) {
   const { t } = useTranslation();
-  const motion = useAccess("motion");
+  const motion = useAskForAccess("motion");
   const slotName = t(`slots.${slotKey(slot)}`);
   const start = {
     label: t("training.start"),

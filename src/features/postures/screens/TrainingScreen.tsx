@@ -2,17 +2,17 @@ import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
 import { MessageScreen } from "../../../ui/MessageScreen";
 import { shownTrainingAtom } from "../atoms";
 import { CaptureProgress } from "../components/CaptureProgress";
 import { TrainingIntro } from "../components/TrainingIntro";
-import { useTraining } from "../hooks/useTraining";
 
 export function TrainingScreen({ navigation, route }: ScreenProps<"Training">) {
   const { t } = useTranslation();
-  const training = useTraining();
+  const { training } = useServices();
   const capture = useAtomValue(shownTrainingAtom)?.capture;
   const { slot } = route.params;
 

@@ -2,16 +2,15 @@ import { useAtomValue } from "jotai";
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useWatch } from "../../../core/platform/useWatch";
+import { useServices } from "../../../atoms/servicesAtom";
 import { useTimeout } from "../../../ui/useTimeout";
 import { shownReminderAtom } from "../atoms";
-import { useReminders } from "../hooks/useReminders";
 import { ReminderOverlay } from "./ReminderOverlay";
 
 /** Lays a waiting reminder over whichever screen is open. */
 export function ReminderLayer({ children }: PropsWithChildren) {
-  const { device } = useWatch();
-  const reminders = useReminders();
+  const { device } = useServices();
+  const { reminders } = useServices();
   const reminder = useAtomValue(shownReminderAtom);
 
   // Ticks withdraw an old reminder, but none come once the session is over.

@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { accessAtoms } from "../../../atoms/accessAtoms";
 import { Button } from "../../../ui/Button";
 import { ButtonRow } from "../../../ui/ButtonRow";
 import { FixedScreen } from "../../../ui/FixedScreen";
@@ -10,7 +11,6 @@ import { ProgressRing } from "../../../ui/ProgressRing";
 import { Segments } from "../../../ui/Segments";
 import { spacing } from "../../../ui/spacing";
 import { useScreenShape } from "../../../ui/useScreenShape";
-import { accessAtoms } from "../../access/atoms";
 import { AccessOff } from "../../access/components/AccessOff";
 import { shownLiveSessionAtom } from "../atoms";
 import { perPlannedRound } from "../logic/rounds";

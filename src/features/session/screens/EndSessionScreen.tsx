@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { ConfirmScreen } from "../../../ui/ConfirmScreen";
-import { useSession } from "../hooks/useSession";
 
 export function EndSessionScreen({ navigation }: ScreenProps<"EndSession">) {
   const { t } = useTranslation();
-  const session = useSession();
+  const { session } = useServices();
   return (
     <ConfirmScreen
       icon="stopCircle"

@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { shownReminderAtom } from "../atoms";
 import { SessionDial } from "../components/SessionDial";
-import { useSession } from "../hooks/useSession";
 
 export function SessionScreen({ navigation }: ScreenProps<"Session">) {
-  const session = useSession();
+  const { session } = useServices();
   const isFocused = useIsFocused();
   const reminder = useAtomValue(shownReminderAtom);
 

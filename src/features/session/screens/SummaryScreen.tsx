@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { changeSessionAtom } from "../../../atoms/historyAtoms";
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
@@ -13,7 +14,6 @@ import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { SessionStats } from "../components/SessionStats";
 import { usePastSession } from "../hooks/usePastSession";
-import { useReminders } from "../hooks/useReminders";
 import { roundsCompleted } from "../logic/rounds";
 
 export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
@@ -21,7 +21,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
   const { sessionId } = route.params;
   const session = usePastSession(sessionId);
   const changeSession = useSetAtom(changeSessionAtom);
-  const reminders = useReminders();
+  const { reminders } = useServices();
 
   useEffect(
     () =>

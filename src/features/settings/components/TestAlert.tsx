@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useWatch } from "../../../core/platform/useWatch";
+import { useServices } from "../../../atoms/servicesAtom";
 import { Note } from "../../../ui/Note";
 import { Row } from "../../../ui/Row";
 
 /** Makers differ in what Bedtime mode lets through, so the wearer can try it. */
 export function TestAlert() {
   const { t } = useTranslation();
-  const { haptics } = useWatch();
+  const { haptics } = useServices();
   const [wasTried, setTried] = useState(false);
 
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useWatch } from "../../../core/platform/useWatch";
+import { useServices } from "../../../atoms/servicesAtom";
 import { Caption } from "../../../ui/Caption";
 import { Card } from "../../../ui/Card";
 import { ListScreen } from "../../../ui/ListScreen";
@@ -10,7 +10,7 @@ const SECTIONS = ["privacy", "medical", "limits", "credits"] as const;
 
 export function AboutScreen() {
   const { t } = useTranslation();
-  const { device } = useWatch();
+  const { device } = useServices();
   return (
     <ListScreen title={t("about.title")}>
       <Caption>{t("about.version", { version: device.appVersion() })}</Caption>

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { ALERT_STYLES } from "../../../models/Settings";
 import { ListScreen } from "../../../ui/ListScreen";
+import { useAskForAccess } from "../../../ui/useAskForAccess";
 import { AccessOff } from "../../access/components/AccessOff";
-import { useAccess } from "../../access/hooks/useAccess";
 import { styleInEffect } from "../../session/logic/alertPlan";
 import { Choice } from "../components/Choice";
 
 export function AlertStyleScreen() {
   const { t } = useTranslation();
-  const canNotify = useAccess("notifications") !== "denied";
+  const canNotify = useAskForAccess("notifications") !== "denied";
   const inEffect = styleInEffect(
     useAtomValue(settingsAtom).alertStyle,
     canNotify,

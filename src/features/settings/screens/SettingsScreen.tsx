@@ -7,14 +7,14 @@ import type { ScreenProps } from "../../../navigation/types";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Note } from "../../../ui/Note";
 import { Row } from "../../../ui/Row";
-import { useAccess } from "../../access/hooks/useAccess";
+import { useAskForAccess } from "../../../ui/useAskForAccess";
 import { TestAlert } from "../components/TestAlert";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { t } = useTranslation();
   const { thresholdSec, rounds, alertStyle, locale } =
     useAtomValue(settingsAtom);
-  const canNotify = useAccess("notifications") !== "denied";
+  const canNotify = useAskForAccess("notifications") !== "denied";
 
   return (
     <ListScreen title={t("settings.title")}>

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import type { Permission } from "../../core/platform/types";
+import type { Permission } from "../core/platform/types";
 
 export type AccessKind = "motion" | "notifications";
 
