@@ -1,8 +1,6 @@
 import { add, directionOf } from "../src/core/motion/vector";
 import { encodeRecords, ENTITY_KEYS } from "../src/core/storage/format";
 import { MAX_EVENTS, MAX_SESSIONS } from "../src/core/storage/retention";
-import { tuneTemplate } from "../src/features/session/logic/feedback";
-import { totalOf } from "../src/features/session/logic/rounds";
 import {
   DEFAULT_TUNING,
   type PostureTemplate,
@@ -13,8 +11,10 @@ import {
   ROUND_TARGET_SEC,
   type Session,
 } from "../src/models/Session";
+import { totalOf } from "../src/models/sessionStats";
 import { DEFAULT_SETTINGS } from "../src/models/Settings";
 import { slotKey, SLOTS } from "../src/models/Slot";
+import { tuneTemplate } from "../src/models/tuning";
 import { WRISTS } from "./wrists";
 
 const DAY_MS = 86_400_000;

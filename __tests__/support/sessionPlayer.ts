@@ -4,7 +4,7 @@ import {
   pauseSession,
   resumeSession,
 } from "../../src/features/session/logic/liveSession";
-import { totalOf } from "../../src/features/session/logic/rounds";
+import { totalOf } from "../../src/models/sessionStats";
 import { DEFAULT_SETTINGS } from "../../src/models/Settings";
 import { makeTemplate, makeWindow, NOON, tilted } from "./builders";
 

@@ -7,8 +7,8 @@ import {
   COUNTDOWN_SEC,
 } from "../../src/features/postures/logic/capture";
 import { waitingReminderAtom } from "../../src/features/session/atoms";
-import { totalOf } from "../../src/features/session/logic/rounds";
 import type { Verdict } from "../../src/models/ReminderEvent";
+import { totalOf } from "../../src/models/sessionStats";
 import type { Settings } from "../../src/models/Settings";
 import type { Slot } from "../../src/models/Slot";
 import { type HeadlessApp, startHeadless } from "../headless";

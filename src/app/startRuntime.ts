@@ -8,11 +8,11 @@ import { createTranslator } from "../core/i18n/translator";
 import { createSensing } from "../core/platform/sensing";
 import type { Watch } from "../core/platform/types";
 import { createAccessService } from "../features/access/services/accessService";
-import { createDataService } from "../features/data/services/dataService";
 import { createTrainingService } from "../features/postures/services/trainingService";
 import { createAlerter } from "../features/session/services/alerter";
 import { createReminderService } from "../features/session/services/reminderService";
 import { createSessionService } from "../features/session/services/sessionService";
+import { createDataService } from "./dataService";
 
 export type Runtime = ReturnType<typeof startRuntime>;
 

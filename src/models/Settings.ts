@@ -24,3 +24,10 @@ export const DEFAULT_SETTINGS: Settings = {
   locale: "system",
   disclaimerAccepted: false,
 };
+
+export function styleInEffect(
+  chosen: AlertStyle,
+  canNotify: boolean,
+): AlertStyle {
+  return canNotify ? chosen : "haptic";
+}

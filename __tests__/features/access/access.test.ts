@@ -105,7 +105,7 @@ describe("with notifications denied", () => {
   it("a tap on the ticked Haptic does not replace the stored choice", async () => {
     const app = await openApp(without("notifier"));
 
-    await tap("Settings", "Alert style", "Haptic");
+    await tap("Settings", "Alert style", "Haptic only");
 
     expect(await app.saved("settings")).toMatchObject([{ alertStyle: "both" }]);
   });

@@ -1,7 +1,7 @@
 import {
   currentRound,
   roundsCompleted,
-} from "../../../../src/features/session/logic/rounds";
+} from "../../../../src/models/sessionStats";
 import {
   A,
   momentAt,

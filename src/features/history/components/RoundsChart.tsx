@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
 import type { Session } from "../../../models/Session";
+import { perPlannedRound } from "../../../models/sessionStats";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { colors } from "../../../ui/theme";
-import { perPlannedRound } from "../../session/logic/rounds";
 
 const TALLEST_BAR = 44;
 const EMPTY_BAR = 3;

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PastSession } from "../../../models/Session";
+import { totalOf } from "../../../models/sessionStats";
 import { useDayAndTimeFormat } from "../../../ui/dateFormats";
 import { Row } from "../../../ui/Row";
-import { totalOf } from "../../session/logic/rounds";
 
 // A short first page opens at once, and keeps "Clear history" within reach.
 const FIRST_PAGE = 7;

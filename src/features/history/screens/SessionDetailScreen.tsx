@@ -1,5 +1,8 @@
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
+import { shownPastSessionsAtom } from "../../../atoms/historyAtoms";
+import { roundsCompleted } from "../../../models/sessionStats";
 import type { ScreenProps } from "../../../navigation/types";
 import { Caption } from "../../../ui/Caption";
 import { Card } from "../../../ui/Card";
@@ -7,14 +10,14 @@ import { useDayAndTimeFormat } from "../../../ui/dateFormats";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Stat } from "../../../ui/Stat";
 import { SessionStats } from "../../session/components/SessionStats";
-import { usePastSession } from "../../session/hooks/usePastSession";
-import { roundsCompleted } from "../../session/logic/rounds";
 import { RoundsChart } from "../components/RoundsChart";
 
 export function SessionDetailScreen({ route }: ScreenProps<"SessionDetail">) {
   const { t } = useTranslation();
   const dayAndTime = useDayAndTimeFormat();
-  const session = usePastSession(route.params.sessionId);
+  const session = useAtomValue(shownPastSessionsAtom).find(
+    ({ id }) => id === route.params.sessionId,
+  );
   if (!session) {
     return null;
   }

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { accessAtoms } from "../../../atoms/accessAtoms";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
+import { AccessOff } from "../../../ui/AccessOff";
 import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
-import { AccessOff } from "../../access/components/AccessOff";
 
 interface Props {
   isTrained: boolean;

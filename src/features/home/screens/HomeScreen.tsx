@@ -11,7 +11,7 @@ import { Caption } from "../../../ui/Caption";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Row } from "../../../ui/Row";
 import { Segments } from "../../../ui/Segments";
-import { UnsavedNote } from "../../data/components/UnsavedNote";
+import { UnsavedNote } from "../../../ui/UnsavedNote";
 import { StartSession } from "../components/StartSession";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">) {

@@ -8,7 +8,7 @@ import { Icon } from "../../../ui/Icon";
 import { ListScreen } from "../../../ui/ListScreen";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
-import { UnsavedNote } from "../../data/components/UnsavedNote";
+import { UnsavedNote } from "../../../ui/UnsavedNote";
 
 const POINTS = [
   { icon: "medical", text: "notice.notMedical" },

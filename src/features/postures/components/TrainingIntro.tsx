@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { type Slot, slotKey } from "../../../models/Slot";
+import { AccessOff } from "../../../ui/AccessOff";
 import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
 import { FixedScreen } from "../../../ui/FixedScreen";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Title } from "../../../ui/Title";
 import { useAskForAccess } from "../../../ui/useAskForAccess";
-import { AccessOff } from "../../access/components/AccessOff";
 import { SlotPictogram } from "./SlotPictogram";
 
 interface Props {

@@ -1,7 +1,7 @@
+import { type CaptureResult, measurePose } from "../../../core/motion/pose";
 import type { SensedSecond } from "../../../core/platform/types";
 import { secondsDue } from "../../../core/secondsDue";
 import type { MotionWindow } from "../../../models/MotionWindow";
-import { type CaptureResult, measurePose } from "./pose";
 
 export const COUNTDOWN_SEC = 3;
 export const CAPTURE_SEC = 8;

@@ -1,6 +1,7 @@
 import { hasLiveSessionAtom } from "../../../atoms/historyAtoms";
 import type { Store } from "../../../atoms/store";
 import { templatesAtom } from "../../../atoms/templateAtoms";
+import { measurePose } from "../../../core/motion/pose";
 import type { Lease, Sensing } from "../../../core/platform/sensing";
 import type { SensedSecond, Watch } from "../../../core/platform/types";
 import {
@@ -16,7 +17,6 @@ import {
   COUNTDOWN_SEC,
   isOverdue,
 } from "../logic/capture";
-import { measurePose } from "../logic/pose";
 import { isNearDuplicate, isSlotFull } from "../logic/templates";
 
 export type TrainingService = ReturnType<typeof createTrainingService>;

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import type { Session } from "../../../models/Session";
+import { currentRound } from "../../../models/sessionStats";
 import { Text } from "../../../ui/Text";
-import { currentRound } from "../logic/rounds";
 
 interface Props {
   session: Session;

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { accessAtoms } from "../../../atoms/accessAtoms";
+import { perPlannedRound } from "../../../models/sessionStats";
+import { AccessOff } from "../../../ui/AccessOff";
 import { Button } from "../../../ui/Button";
 import { ButtonRow } from "../../../ui/ButtonRow";
 import { FixedScreen } from "../../../ui/FixedScreen";
@@ -11,9 +13,7 @@ import { ProgressRing } from "../../../ui/ProgressRing";
 import { Segments } from "../../../ui/Segments";
 import { spacing } from "../../../ui/spacing";
 import { useScreenShape } from "../../../ui/useScreenShape";
-import { AccessOff } from "../../access/components/AccessOff";
 import { shownLiveSessionAtom } from "../atoms";
-import { perPlannedRound } from "../logic/rounds";
 import { MatchMeter } from "./MatchMeter";
 import { RoundClock } from "./RoundClock";
 

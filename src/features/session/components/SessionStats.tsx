@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { shownEventsAtom } from "../../../atoms/historyAtoms";
 import type { Verdict } from "../../../models/ReminderEvent";
 import type { Session } from "../../../models/Session";
+import { totalOf } from "../../../models/sessionStats";
 import { Stat } from "../../../ui/Stat";
-import { totalOf } from "../logic/rounds";
 
 interface Props {
   session: Session;

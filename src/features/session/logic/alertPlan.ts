@@ -10,13 +10,6 @@ const PLAN_IN_BACKGROUND: Record<AlertStyle, AlertPlan> = {
   both: "pulseAndQuietNotification",
 };
 
-export function styleInEffect(
-  chosen: AlertStyle,
-  canNotify: boolean,
-): AlertStyle {
-  return canNotify ? chosen : "haptic";
-}
-
 /** In front, the overlay says what a notification would. */
 export function planAlert(style: AlertStyle, inFront: boolean): AlertPlan {
   return inFront ? "pulse" : PLAN_IN_BACKGROUND[style];

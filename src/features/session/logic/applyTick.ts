@@ -2,9 +2,10 @@ import type { SensedSecond } from "../../../core/platform/types";
 import { secondsDue } from "../../../core/secondsDue";
 import type { PostureTemplate } from "../../../models/PostureTemplate";
 import { isLive } from "../../../models/Session";
+import { roundsCompleted } from "../../../models/sessionStats";
 import { closeIfStale } from "./interruption";
 import { closeRecord, type LiveSession, markActive } from "./liveSession";
-import { addSecond, roundsCompleted } from "./rounds";
+import { addSecond } from "./rounds";
 import { judgeSecond, type Wrist } from "./timer";
 
 const NOT_SENSED: Wrist = { window: null, worn: true };

@@ -1,5 +1,5 @@
 import type { Session } from "../../../models/Session";
-import { totalOf } from "./rounds";
+import { totalOf } from "../../../models/sessionStats";
 
 /** It divides a round, so the end of each round is saved too. */
 const SAVE_EVERY_SEC = 15;

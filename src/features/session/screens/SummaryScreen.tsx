@@ -1,10 +1,14 @@
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { changeSessionAtom } from "../../../atoms/historyAtoms";
+import {
+  changeSessionAtom,
+  shownPastSessionsAtom,
+} from "../../../atoms/historyAtoms";
 import { useServices } from "../../../atoms/servicesAtom";
+import { roundsCompleted } from "../../../models/sessionStats";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
@@ -13,13 +17,13 @@ import { Note } from "../../../ui/Note";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { SessionStats } from "../components/SessionStats";
-import { usePastSession } from "../hooks/usePastSession";
-import { roundsCompleted } from "../logic/rounds";
 
 export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
   const { t } = useTranslation();
   const { sessionId } = route.params;
-  const session = usePastSession(sessionId);
+  const session = useAtomValue(shownPastSessionsAtom).find(
+    ({ id }) => id === sessionId,
+  );
   const changeSession = useSetAtom(changeSessionAtom);
   const { reminders } = useServices();
 

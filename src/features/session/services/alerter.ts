@@ -1,9 +1,9 @@
 import type { i18n as Translator } from "i18next";
 
 import type { Tick, Watch } from "../../../core/platform/types";
-import type { AlertStyle } from "../../../models/Settings";
+import { type AlertStyle, styleInEffect } from "../../../models/Settings";
 import type { WaitingReminder } from "../atoms";
-import { planAlert, styleInEffect } from "../logic/alertPlan";
+import { planAlert } from "../logic/alertPlan";
 
 const SHOW_TIMEOUT_SEC = 2;
 

@@ -1,3 +1,4 @@
+import { giveFeedbackAtom } from "../../../atoms/feedbackAtoms";
 import { eventsAtom } from "../../../atoms/historyAtoms";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import type { Store } from "../../../atoms/store";
@@ -5,7 +6,6 @@ import type { Tick, Watch } from "../../../core/platform/types";
 import { withEvent } from "../../../core/storage/retention";
 import type { Answer, ReminderEvent } from "../../../models/ReminderEvent";
 import { lastAnsweredAtom, waitingReminderAtom } from "../atoms";
-import { giveFeedbackAtom } from "../feedbackAtoms";
 import type { Alerter } from "./alerter";
 
 const REMINDER_LIFETIME_MS = 5 * 60_000;

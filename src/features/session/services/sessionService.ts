@@ -6,6 +6,7 @@ import { templatesAtom } from "../../../atoms/templateAtoms";
 import type { Lease, Sensing } from "../../../core/platform/sensing";
 import type { Device, SensedSecond } from "../../../core/platform/types";
 import { isLive, ROUND_TARGET_SEC } from "../../../models/Session";
+import { secondsLeft } from "../../../models/sessionStats";
 import type { AccessService } from "../../access/services/accessService";
 import { liveSessionAtom } from "../atoms";
 import { applyTick } from "../logic/applyTick";
@@ -18,7 +19,6 @@ import {
   pauseSession,
   resumeSession,
 } from "../logic/liveSession";
-import { secondsLeft } from "../logic/rounds";
 import type { ReminderService } from "./reminderService";
 
 interface Dependencies {

@@ -2,11 +2,10 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { settingsAtom } from "../../../atoms/settingsAtoms";
-import { ALERT_STYLES } from "../../../models/Settings";
+import { ALERT_STYLES, styleInEffect } from "../../../models/Settings";
+import { AccessOff } from "../../../ui/AccessOff";
 import { ListScreen } from "../../../ui/ListScreen";
 import { useAskForAccess } from "../../../ui/useAskForAccess";
-import { AccessOff } from "../../access/components/AccessOff";
-import { styleInEffect } from "../../session/logic/alertPlan";
 import { Choice } from "../components/Choice";
 
 export function AlertStyleScreen() {

@@ -1,9 +1,9 @@
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 
+import { resetModelAtom } from "../../../atoms/feedbackAtoms";
 import type { ScreenProps } from "../../../navigation/types";
 import { ConfirmScreen } from "../../../ui/ConfirmScreen";
-import { resetModelAtom } from "../../session/feedbackAtoms";
 
 export function ResetModelScreen({ navigation }: ScreenProps<"ResetModel">) {
   const { t } = useTranslation();

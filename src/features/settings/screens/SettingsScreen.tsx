@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { ROUND_MINUTES } from "../../../models/Session";
+import { styleInEffect } from "../../../models/Settings";
 import type { ScreenProps } from "../../../navigation/types";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Note } from "../../../ui/Note";
@@ -33,11 +34,9 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
       <Row
         icon="vibrate"
         title={t("settings.alertStyle")}
-        detail={
-          canNotify
-            ? t(`settings.alertStyles.${alertStyle}`)
-            : t("settings.hapticOnly")
-        }
+        detail={t(
+          `settings.alertStyles.${styleInEffect(alertStyle, canNotify)}`,
+        )}
         onPress={() => navigation.navigate("AlertStyle")}
       />
       {!canNotify && <Note icon="bellOff">{t("access.notificationsOff")}</Note>}

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import type { AccessKind } from "../../../atoms/accessAtoms";
-import { useServices } from "../../../atoms/servicesAtom";
-import { Button } from "../../../ui/Button";
-import { Note } from "../../../ui/Note";
+import type { AccessKind } from "../atoms/accessAtoms";
+import { useServices } from "../atoms/servicesAtom";
+import { Button } from "./Button";
+import { Note } from "./Note";
 
 interface Props {
   kind: AccessKind;

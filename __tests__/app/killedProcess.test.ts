@@ -1,5 +1,5 @@
-import { totalOf } from "../../../../src/features/session/logic/rounds";
-import { launch, launchInSession } from "../../../support/launch";
+import { totalOf } from "../../src/models/sessionStats";
+import { launch, launchInSession } from "../support/launch";
 
 const SECONDS = 630;
 

@@ -1,8 +1,8 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { shownFailedSavesAtom } from "../../../atoms/storageStatusAtoms";
-import { Note } from "../../../ui/Note";
+import { shownFailedSavesAtom } from "../atoms/storageStatusAtoms";
+import { Note } from "./Note";
 
 /** Stays for as long as storage lags behind what the app shows. */
 export function UnsavedNote() {

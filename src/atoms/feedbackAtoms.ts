@@ -1,10 +1,10 @@
 import { atom } from "jotai";
 
-import { eventsAtom } from "../../atoms/historyAtoms";
-import { templatesAtom } from "../../atoms/templateAtoms";
-import { DEFAULT_TUNING } from "../../models/PostureTemplate";
-import type { ReminderEvent, Verdict } from "../../models/ReminderEvent";
-import { tuneTemplate } from "./logic/feedback";
+import { DEFAULT_TUNING } from "../models/PostureTemplate";
+import type { ReminderEvent, Verdict } from "../models/ReminderEvent";
+import { tuneTemplate } from "../models/tuning";
+import { eventsAtom } from "./historyAtoms";
+import { templatesAtom } from "./templateAtoms";
 
 /** Marks an event and tunes its template, unless it has feedback already. */
 export const giveFeedbackAtom = atom(

@@ -2,8 +2,8 @@ import {
   MAX_MATCH_THRESHOLD,
   MIN_MATCH_THRESHOLD,
   type PostureTemplate,
-} from "../../../models/PostureTemplate";
-import type { Verdict } from "../../../models/ReminderEvent";
+} from "./PostureTemplate";
+import type { Verdict } from "./ReminderEvent";
 
 const FALSE_ALARM_STEP = 0.01;
 const ACCURATE_STEP = 0.005;

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
-import { tuneTemplate } from "../../../../src/features/session/logic/feedback";
-import { makeTemplate } from "../../../support/builders";
+import { tuneTemplate } from "../../src/models/tuning";
+import { makeTemplate } from "../support/builders";
 
 const tuned = (matchThreshold, verdict) =>
   tuneTemplate(makeTemplate({ matchThreshold }), verdict);

@@ -1,12 +1,12 @@
-import { changeSessionAtom, sessionsAtom } from "../../../atoms/historyAtoms";
-import type { Persistence } from "../../../atoms/persistence";
-import { loadStatusAtom } from "../../../atoms/storageStatusAtoms";
-import type { Store } from "../../../atoms/store";
-import { isLive } from "../../../models/Session";
-import type { TrainingService } from "../../postures/services/trainingService";
-import { closeOrphan } from "../../session/logic/interruption";
-import type { ReminderService } from "../../session/services/reminderService";
-import type { SessionService } from "../../session/services/sessionService";
+import { changeSessionAtom, sessionsAtom } from "../atoms/historyAtoms";
+import type { Persistence } from "../atoms/persistence";
+import { loadStatusAtom } from "../atoms/storageStatusAtoms";
+import type { Store } from "../atoms/store";
+import type { TrainingService } from "../features/postures/services/trainingService";
+import { closeOrphan } from "../features/session/logic/interruption";
+import type { ReminderService } from "../features/session/services/reminderService";
+import type { SessionService } from "../features/session/services/sessionService";
+import { isLive } from "../models/Session";
 
 interface Dependencies {
   store: Store;

@@ -1,28 +1,28 @@
-import { FakeWatch } from "../../../../dev/watch.fake";
-import { eventsAtom, sessionsAtom } from "../../../../src/atoms/historyAtoms";
+import { FakeWatch } from "../../dev/watch.fake";
+import { eventsAtom, sessionsAtom } from "../../src/atoms/historyAtoms";
 import {
   changeSettingsAtom,
   settingsAtom,
-} from "../../../../src/atoms/settingsAtoms";
+} from "../../src/atoms/settingsAtoms";
 import {
   loadStatusAtom,
   someUnreadableAtom,
-} from "../../../../src/atoms/storageStatusAtoms";
-import { templatesAtom } from "../../../../src/atoms/templateAtoms";
-import { DEFAULT_SETTINGS } from "../../../../src/models/Settings";
-import format1 from "../../../fixtures/format-1.json";
+} from "../../src/atoms/storageStatusAtoms";
+import { templatesAtom } from "../../src/atoms/templateAtoms";
+import { DEFAULT_SETTINGS } from "../../src/models/Settings";
+import format1 from "../fixtures/format-1.json";
 import {
   makeEvent,
   makeRound,
   makeSession,
   makeTemplate,
-} from "../../../support/builders";
+} from "../support/builders";
 import {
   heldTemplate,
   launch,
   promisesSettled,
   watchWith,
-} from "../../../support/launch";
+} from "../support/launch";
 
 const LISTS = {
   templates: { atom: templatesAtom, make: makeTemplate },

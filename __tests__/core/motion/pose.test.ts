@@ -1,5 +1,5 @@
-import { measurePose } from "../../../../src/features/postures/logic/pose";
-import { makeWindow, tilted, times } from "../../../support/builders";
+import { measurePose } from "../../../src/core/motion/pose";
+import { makeWindow, tilted, times } from "../../support/builders";
 
 const STILL = makeWindow();
 const MOVING = makeWindow({ gravity: tilted(1), accelVariance: 0.5 });

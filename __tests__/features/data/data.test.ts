@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { watchWith } from "../../../support/launch";
-import { happen, openApp, tap, tapAtOnce } from "../../../support/openApp";
+import { watchWith } from "../../support/launch";
+import { happen, openApp, tap, tapAtOnce } from "../../support/openApp";
 
 describe("after a failed read", () => {
   function openUnreadable() {

@@ -1,12 +1,12 @@
-import { changeSettingsAtom } from "../../../../src/atoms/settingsAtoms";
-import { makeEvent, makeSession } from "../../../support/builders";
+import { changeSettingsAtom } from "../../src/atoms/settingsAtoms";
+import { makeEvent, makeSession } from "../support/builders";
 import {
   holdNextWrite,
   launch,
   launchInSession,
   promisesSettled,
   watchWith,
-} from "../../../support/launch";
+} from "../support/launch";
 
 describe("Delete all data", () => {
   it("removes every key", async () => {

@@ -1,12 +1,7 @@
-import { isStill } from "../../../core/motion/stillness";
-import {
-  add,
-  angleBetween,
-  directionOf,
-  isAngleWithin,
-} from "../../../core/motion/vector";
-import type { MotionWindow } from "../../../models/MotionWindow";
-import type { PostureTemplate } from "../../../models/PostureTemplate";
+import type { MotionWindow } from "../../models/MotionWindow";
+import type { PostureTemplate } from "../../models/PostureTemplate";
+import { isStill } from "./stillness";
+import { add, angleBetween, directionOf, isAngleWithin } from "./vector";
 
 const MIN_WINDOWS = 60;
 const MAX_SPREAD_RAD = 0.25;
