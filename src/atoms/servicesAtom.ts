@@ -1,4 +1,4 @@
-import { atom, useAtomValue } from "jotai";
+import { atom, useStore } from "jotai";
 
 import type { Device, Haptics } from "../core/platform/types";
 import type { Answer } from "../models/ReminderEvent";
@@ -37,7 +37,7 @@ export interface Services {
 export const servicesAtom = atom<Services | null>(null);
 
 export function useServices(): Services {
-  const services = useAtomValue(servicesAtom);
+  const services = useStore().get(servicesAtom);
   if (!services) {
     throw new Error("The store does not come from startRuntime.");
   }
