@@ -17,6 +17,7 @@ export class FakeDevice implements Device {
   randomUuid = () => crypto.randomUUID();
   appVersion = () => version;
   isScreenRound = () => this.round;
+  isInFront = () => this.inFront;
   languages = () => [this.language];
   uses24HourClock = () => this.is24Hour;
   onBackButton = (listener: () => void) => this.events.on("back", listener);

@@ -1,5 +1,5 @@
 import { FakeWatch } from "../../dev/watch.fake";
-import { eventsAtom, sessionsAtom } from "../../src/atoms/historyAtoms";
+import { eventsAtom, pastSessionsAtom } from "../../src/atoms/historyAtoms";
 import {
   changeSettingsAtom,
   settingsAtom,
@@ -26,7 +26,7 @@ import {
 
 const LISTS = {
   templates: { atom: templatesAtom, make: makeTemplate },
-  sessions: { atom: sessionsAtom, make: makeSession },
+  sessions: { atom: pastSessionsAtom, make: makeSession },
   events: { atom: eventsAtom, make: makeEvent },
 };
 
@@ -44,7 +44,9 @@ it("data stored in format 1 opens whole", async () => {
   expect(store.get(templatesAtom)).toEqual(
     format1["sidelong.templates"].records,
   );
-  expect(store.get(sessionsAtom)).toEqual(format1["sidelong.sessions"].records);
+  expect(store.get(pastSessionsAtom)).toEqual(
+    format1["sidelong.sessions"].records,
+  );
   expect(store.get(eventsAtom)).toEqual(format1["sidelong.events"].records);
 });
 
@@ -55,7 +57,7 @@ it("a round of all zeros is no corrupt record", async () => {
     watchWith({ sessions: [makeSession({ rounds })] }),
   );
 
-  expect(store.get(sessionsAtom)).toMatchObject([{ rounds }]);
+  expect(store.get(pastSessionsAtom)).toMatchObject([{ rounds }]);
 });
 
 it("a first launch reports nothing unreadable", async () => {

@@ -1,8 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
 import { WRISTS } from "../../dev/wrists";
+import { makeSession } from "../support/builders";
 import { launch, launchInSession, watchWith } from "../support/launch";
-import { happen, openApp, openInSession, tap } from "../support/openApp";
+import {
+  button,
+  happen,
+  openApp,
+  openInSession,
+  tap,
+} from "../support/openApp";
 
 describe("a session with the React tree unmounted and JS timers frozen", () => {
   async function leftFor(seconds) {
@@ -128,4 +135,17 @@ describe("after the process is killed", () => {
 
     expect(screen.getByText("Start session")).toBeVisible();
   });
+});
+
+it("an unseen Summary waits behind the notice", async () => {
+  await openApp(
+    watchWith({
+      settings: { disclaimerAccepted: false },
+      sessions: [makeSession({ summarySeen: false })],
+    }),
+  );
+
+  await tap("I understand");
+
+  expect(button("Done")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { sessionsAtom } from "../../src/atoms/historyAtoms";
+import { checkpointAtom, pastSessionsAtom } from "../../src/atoms/historyAtoms";
 import { changeSettingsAtom } from "../../src/atoms/settingsAtoms";
 import { templatesAtom } from "../../src/atoms/templateAtoms";
 import { trainingAtom } from "../../src/features/postures/atoms";
@@ -34,7 +34,8 @@ export async function play(
   }
 
   await app.session.start();
-  const saved = () => store.get(sessionsAtom)[0]!;
+  const saved = () =>
+    store.get(checkpointAtom) ?? store.get(pastSessionsAtom)[0]!;
   const reminders: number[] = [];
   for (
     let second = 0;

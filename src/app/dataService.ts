@@ -1,4 +1,4 @@
-import { changeSessionAtom, sessionsAtom } from "../atoms/historyAtoms";
+import { checkpointAtom, moveToHistoryAtom } from "../atoms/historyAtoms";
 import type { Persistence } from "../atoms/persistence";
 import { loadStatusAtom } from "../atoms/storageStatusAtoms";
 import type { Store } from "../atoms/store";
@@ -6,7 +6,6 @@ import type { TrainingService } from "../features/postures/services/trainingServ
 import { closeOrphan } from "../features/session/logic/interruption";
 import type { ReminderService } from "../features/session/services/reminderService";
 import type { SessionService } from "../features/session/services/sessionService";
-import { isLive } from "../models/Session";
 
 interface Dependencies {
   store: Store;
@@ -33,9 +32,10 @@ export function createDataService({
       store.set(loadStatusAtom, "failed");
       return;
     }
-    // A session that is stored as live has lost its process.
-    for (const orphan of store.get(sessionsAtom).filter(isLive)) {
-      store.set(changeSessionAtom, closeOrphan(orphan, Date.now()));
+    // A checkpoint in storage belongs to a session that has lost its process.
+    const orphan = store.get(checkpointAtom);
+    if (orphan) {
+      store.set(moveToHistoryAtom, closeOrphan(orphan, Date.now()));
     }
     store.set(loadStatusAtom, "ready");
   }

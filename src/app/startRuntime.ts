@@ -3,7 +3,6 @@ import { createStore } from "jotai";
 import { createPersistence } from "../atoms/persistence";
 import { servicesAtom } from "../atoms/servicesAtom";
 import { languageAtom, systemLanguagesAtom } from "../atoms/settingsAtoms";
-import { inFrontAtom } from "../atoms/shownAtom";
 import { createTranslator } from "../core/i18n/translator";
 import { createSensing } from "../core/platform/sensing";
 import type { Watch } from "../core/platform/types";
@@ -18,19 +17,12 @@ export type Runtime = ReturnType<typeof startRuntime>;
 
 /** Builds all that outlives the React tree. Call it once a process. */
 export function startRuntime(watch: Watch) {
-  const { device, haptics, notifier, ticker } = watch;
+  const { device, haptics, notifier } = watch;
   const store = createStore();
 
   const translator = createTranslator(store.get(languageAtom));
   store.sub(languageAtom, () =>
     translator.changeLanguage(store.get(languageAtom)),
-  );
-
-  // The first to hear a tick, so that screens are held before it changes anything.
-  // One that was on its way as the wearer returned must not hold them again.
-  let lastReturn = 0;
-  ticker.onTick(({ inFront, now }) =>
-    store.set(inFrontAtom, inFront || now <= lastReturn),
   );
 
   const persistence = createPersistence(store, watch.storage);
@@ -65,9 +57,7 @@ export function startRuntime(watch: Watch) {
     persistence.retryFailedWrites();
     session.endIfStale();
     training.endIfStale();
-    lastReturn = device.now();
-    reminders.withdrawIfExpired(lastReturn);
-    store.set(inFrontAtom, true);
+    reminders.withdrawIfExpired(device.now());
   }
 
   device.onReturn(catchUp);

@@ -1,61 +1,52 @@
 import { atom } from "jotai";
-import { selectAtom } from "jotai/utils";
 
 import { eventsOfSessions, MAX_SESSIONS } from "../core/storage/retention";
 import type { ReminderEvent } from "../models/ReminderEvent";
-import {
-  isLive,
-  isPast,
-  type PastSession,
-  type Session,
-} from "../models/Session";
-import { shownAtom } from "./shownAtom";
+import type { PastSession, Session } from "../models/Session";
 import { someUnreadableAtom } from "./storageStatusAtoms";
 
-/** In the order they began, whatever the wall clock said. A live one is last. */
-export const sessionsAtom = atom<Session[]>([]);
+/** In the order they began, whatever the wall clock said. */
+export const pastSessionsAtom = atom<PastSession[]>([]);
+
+/** The live session as a new process would find it: some seconds behind. */
+export const checkpointAtom = atom<Session | null>(null);
 
 export const eventsAtom = atom<ReminderEvent[]>([]);
-export const shownEventsAtom = shownAtom(eventsAtom);
 
-export const hasLiveSessionAtom = atom((get) => get(sessionsAtom).some(isLive));
-export const shownHasLiveSessionAtom = shownAtom(hasLiveSessionAtom);
+export const hasLiveSessionAtom = atom((get) => get(checkpointAtom) !== null);
 
-/** Stays the same list when only the live session is saved. */
-export const shownPastSessionsAtom = shownAtom(
-  selectAtom(sessionsAtom, (sessions, before: PastSession[] = []) => {
-    const past = sessions.filter(isPast);
-    const isSame =
-      past.length === before.length &&
-      past.every((session, index) => session === before[index]);
-    return isSame ? before : past;
-  }),
-);
-
-export const addSessionAtom = atom(null, (get, set, session: Session) => {
-  const sessions = [...get(sessionsAtom), session];
-  const kept = sessions.slice(-MAX_SESSIONS);
-  set(sessionsAtom, kept);
-  if (kept.length < sessions.length) {
+export const firstCheckpointAtom = atom(null, (get, set, session: Session) => {
+  set(checkpointAtom, session);
+  if (get(pastSessionsAtom).length >= MAX_SESSIONS) {
+    const kept = get(pastSessionsAtom).slice(1 - MAX_SESSIONS);
+    set(pastSessionsAtom, kept);
     set(eventsAtom, eventsOfSessions(get(eventsAtom), kept));
   }
 });
 
-export const changeSessionAtom = atom(
+export const moveToHistoryAtom = atom(
   null,
-  (get, set, change: Partial<Session> & Pick<Session, "id">) => {
-    set(
-      sessionsAtom,
-      get(sessionsAtom).map((session) =>
-        session.id === change.id ? { ...session, ...change } : session,
-      ),
-    );
+  (get, set, session: PastSession) => {
+    set(checkpointAtom, null);
+    set(pastSessionsAtom, [...get(pastSessionsAtom), session]);
   },
 );
 
+export const markSummarySeenAtom = atom(null, (get, set, sessionId: string) => {
+  set(
+    pastSessionsAtom,
+    get(pastSessionsAtom).map((session) =>
+      session.id === sessionId ? { ...session, summarySeen: true } : session,
+    ),
+  );
+});
+
 export const clearHistoryAtom = atom(null, (get, set) => {
-  const live = get(sessionsAtom).filter(isLive);
-  set(sessionsAtom, live);
-  set(eventsAtom, eventsOfSessions(get(eventsAtom), live));
+  const liveId = get(checkpointAtom)?.id;
+  set(pastSessionsAtom, []);
+  set(
+    eventsAtom,
+    get(eventsAtom).filter(({ sessionId }) => sessionId === liveId),
+  );
   set(someUnreadableAtom, false);
 });

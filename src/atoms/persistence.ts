@@ -6,15 +6,20 @@ import { decodeRecords, ENTITY_KEYS } from "../core/storage/format";
 import { createWriter } from "../core/storage/writer";
 import { postureTemplateSchema } from "../models/PostureTemplate";
 import { reminderEventSchema } from "../models/ReminderEvent";
-import { sessionSchema } from "../models/Session";
+import { isLive, isPast, sessionSchema } from "../models/Session";
 import { DEFAULT_SETTINGS, settingsSchema } from "../models/Settings";
-import { eventsAtom, sessionsAtom } from "./historyAtoms";
+import { checkpointAtom, eventsAtom, pastSessionsAtom } from "./historyAtoms";
 import { settingsAtom } from "./settingsAtoms";
 import { failedSavesAtom, someUnreadableAtom } from "./storageStatusAtoms";
 import type { Store } from "./store";
 import { templatesAtom } from "./templateAtoms";
 
 const settingsAsListAtom = atom((get) => [get(settingsAtom)]);
+const sessionsAtom = atom((get) => {
+  const past = get(pastSessionsAtom);
+  const checkpoint = get(checkpointAtom);
+  return checkpoint ? [...past, checkpoint] : past;
+});
 
 export type Persistence = ReturnType<typeof createPersistence>;
 
@@ -54,7 +59,8 @@ export function createPersistence(store: Store, storage: KeyValueStorage) {
     const [settings, templates, sessions, events] = entities;
     store.set(settingsAtom, settings.records[0] ?? DEFAULT_SETTINGS);
     store.set(templatesAtom, templates.records);
-    store.set(sessionsAtom, sessions.records);
+    store.set(pastSessionsAtom, sessions.records.filter(isPast));
+    store.set(checkpointAtom, sessions.records.find(isLive) ?? null);
     store.set(eventsAtom, events.records);
     store.set(
       someUnreadableAtom,
@@ -66,7 +72,8 @@ export function createPersistence(store: Store, storage: KeyValueStorage) {
   function wipe() {
     store.set(settingsAtom, DEFAULT_SETTINGS);
     store.set(templatesAtom, []);
-    store.set(sessionsAtom, []);
+    store.set(pastSessionsAtom, []);
+    store.set(checkpointAtom, null);
     store.set(eventsAtom, []);
     store.set(someUnreadableAtom, false);
     // Each removal replaces whatever still waits to be written to its key.

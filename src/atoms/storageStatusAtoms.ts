@@ -1,7 +1,5 @@
 import { atom } from "jotai";
 
-import { shownAtom } from "./shownAtom";
-
 export const loadStatusAtom = atom<"loading" | "ready" | "failed">("loading");
 
 /** Whether a corrupt record was dropped on this launch. */
@@ -9,4 +7,3 @@ export const someUnreadableAtom = atom(false);
 
 /** How many tries to save have failed since the last that worked. */
 export const failedSavesAtom = atom(0);
-export const shownFailedSavesAtom = shownAtom(failedSavesAtom);

@@ -3,15 +3,15 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from "@react-navigation/native";
-import { useAtomValue, useStore } from "jotai";
-import { useEffect, useState } from "react";
+import { useStore } from "jotai";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { ReminderLayer } from "../features/session/components/ReminderLayer";
 import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import { colors } from "../ui/theme";
-import { firstStackAtom, landingAtom } from "./landingAtoms";
+import { firstStack, useFollowSession } from "./landing";
 import { ScreenStack } from "./ScreenStack";
 import type { Routes } from "./types";
 import { useBackGesture } from "./useBackGesture";
@@ -25,17 +25,8 @@ export function RootNavigator() {
   const navigation = useNavigationContainerRef<Routes>();
   const swipeBack = useBackGesture(navigation);
   const store = useStore();
-  const landing = useAtomValue(landingAtom);
-  const [atMount] = useState(() => ({
-    landing,
-    routes: store.get(firstStackAtom),
-  }));
-
-  useEffect(() => {
-    if (landing !== atMount.landing) {
-      navigation.reset({ routes: landing });
-    }
-  }, [atMount, landing, navigation]);
+  const [initialState] = useState(() => firstStack(store));
+  useFollowSession(navigation);
 
   return (
     <GestureDetector gesture={swipeBack}>
@@ -45,7 +36,7 @@ export function RootNavigator() {
             <NavigationContainer
               ref={navigation}
               theme={theme}
-              initialState={{ routes: atMount.routes }}
+              initialState={initialState}
             >
               <ScreenStack />
             </NavigationContainer>

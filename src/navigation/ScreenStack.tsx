@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useAtomValue } from "jotai";
+import type { ComponentProps } from "react";
 
+import { settingsAtom } from "../atoms/settingsAtoms";
+import { loadStatusAtom } from "../atoms/storageStatusAtoms";
 import { SensorsFailedScreen } from "../features/access/screens/SensorsFailedScreen";
 import { DeleteAllScreen } from "../features/data/screens/DeleteAllScreen";
 import { LoadFailedScreen } from "../features/data/screens/LoadFailedScreen";
@@ -23,40 +27,70 @@ import { ResetModelScreen } from "../features/settings/screens/ResetModelScreen"
 import { RoundsScreen } from "../features/settings/screens/RoundsScreen";
 import { SettingsScreen } from "../features/settings/screens/SettingsScreen";
 import { ThresholdScreen } from "../features/settings/screens/ThresholdScreen";
+import { HoldWhileCovered } from "./holdWhileUnseen";
 import type { Routes } from "./types";
 
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
+const heldWhileCovered = (screen: ComponentProps<typeof HoldWhileCovered>) => (
+  <HoldWhileCovered {...screen} />
+);
+
 export function ScreenStack() {
+  const hasData = useAtomValue(loadStatusAtom) === "ready";
+  const { disclaimerAccepted } = useAtomValue(settingsAtom);
+
   return (
-    <Navigator screenOptions={{ headerShown: false, animation: "fade" }}>
-      <Screen name="Home" component={HomeScreen} />
-      <Screen name="Notice" component={NoticeScreen} />
-      <Screen name="LoadFailed" component={LoadFailedScreen} />
-      <Screen name="SensorsFailed" component={SensorsFailedScreen} />
-
-      <Screen name="Postures" component={PosturesScreen} />
-      <Screen name="Slot" component={SlotScreen} />
-      <Screen name="DeleteTemplate" component={DeleteTemplateScreen} />
-      <Screen name="Training" component={TrainingScreen} />
-
-      <Screen name="Session" component={SessionScreen} />
-      <Screen name="EndSession" component={EndSessionScreen} />
-      <Screen name="Summary" component={SummaryScreen} />
-
-      <Screen name="History" component={HistoryScreen} />
-      <Screen name="SessionDetail" component={SessionDetailScreen} />
-      <Screen name="Diagnostics" component={DiagnosticsScreen} />
-      <Screen name="ClearHistory" component={ClearHistoryScreen} />
-
-      <Screen name="Settings" component={SettingsScreen} />
-      <Screen name="Threshold" component={ThresholdScreen} />
-      <Screen name="Rounds" component={RoundsScreen} />
-      <Screen name="AlertStyle" component={AlertStyleScreen} />
-      <Screen name="Language" component={LanguageScreen} />
-      <Screen name="ResetModel" component={ResetModelScreen} />
-      <Screen name="DeleteAll" component={DeleteAllScreen} />
-      <Screen name="About" component={AboutScreen} />
+    <Navigator
+      screenOptions={{ headerShown: false, animation: "fade" }}
+      screenLayout={heldWhileCovered}
+    >
+      {!hasData && failedReadScreens}
+      {hasData && !disclaimerAccepted && (
+        <Screen name="Notice" component={NoticeScreen} />
+      )}
+      {hasData && disclaimerAccepted && mainScreens}
     </Navigator>
   );
 }
+
+const failedReadScreens = (
+  <>
+    <Screen name="LoadFailed" component={LoadFailedScreen} />
+    <Screen
+      name="DeleteAll"
+      component={DeleteAllScreen}
+      navigationKey="unread"
+    />
+  </>
+);
+
+const mainScreens = (
+  <>
+    <Screen name="Home" component={HomeScreen} />
+    <Screen name="SensorsFailed" component={SensorsFailedScreen} />
+
+    <Screen name="Postures" component={PosturesScreen} />
+    <Screen name="Slot" component={SlotScreen} />
+    <Screen name="DeleteTemplate" component={DeleteTemplateScreen} />
+    <Screen name="Training" component={TrainingScreen} />
+
+    <Screen name="Session" component={SessionScreen} />
+    <Screen name="EndSession" component={EndSessionScreen} />
+    <Screen name="Summary" component={SummaryScreen} />
+
+    <Screen name="History" component={HistoryScreen} />
+    <Screen name="SessionDetail" component={SessionDetailScreen} />
+    <Screen name="Diagnostics" component={DiagnosticsScreen} />
+    <Screen name="ClearHistory" component={ClearHistoryScreen} />
+
+    <Screen name="Settings" component={SettingsScreen} />
+    <Screen name="Threshold" component={ThresholdScreen} />
+    <Screen name="Rounds" component={RoundsScreen} />
+    <Screen name="AlertStyle" component={AlertStyleScreen} />
+    <Screen name="Language" component={LanguageScreen} />
+    <Screen name="ResetModel" component={ResetModelScreen} />
+    <Screen name="DeleteAll" component={DeleteAllScreen} />
+    <Screen name="About" component={AboutScreen} />
+  </>
+);

@@ -36,3 +36,9 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name
 >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,7 +1,7 @@
 import type { MotionWindow } from "../../models/MotionWindow";
 import type { Answer } from "../../models/ReminderEvent";
 
-type Unsubscribe = () => void;
+export type Unsubscribe = () => void;
 
 export type Permission = "granted" | "denied";
 
@@ -79,6 +79,8 @@ export interface Device {
   randomUuid(): string;
   appVersion(): string;
   isScreenRound(): boolean;
+  /** Whether anyone can be looking at the app. */
+  isInFront(): boolean;
   /** Language codes such as "zh", the wearer's favourite first. */
   languages(): string[];
   uses24HourClock(): boolean;

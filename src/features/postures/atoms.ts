@@ -1,9 +1,7 @@
 import { atom } from "jotai";
 
-import { shownAtom } from "../../atoms/shownAtom";
 import type { Slot } from "../../models/Slot";
 import type { Capture } from "./logic/capture";
 
 /** A capture that is running, or finished and not yet saved or left. */
 export const trainingAtom = atom<{ slot: Slot; capture: Capture } | null>(null);
-export const shownTrainingAtom = shownAtom(trainingAtom);

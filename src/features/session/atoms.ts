@@ -1,6 +1,5 @@
 import { atom } from "jotai";
 
-import { shownAtom } from "../../atoms/shownAtom";
 import type { LiveSession } from "./logic/liveSession";
 
 export interface WaitingReminder {
@@ -10,10 +9,8 @@ export interface WaitingReminder {
 }
 
 export const liveSessionAtom = atom<LiveSession | null>(null);
-export const shownLiveSessionAtom = shownAtom(liveSessionAtom);
 
 export const waitingReminderAtom = atom<WaitingReminder | null>(null);
-export const shownReminderAtom = shownAtom(waitingReminderAtom);
 
 /** The reminder that was last answered or dismissed. */
 export const lastAnsweredAtom = atom<string | null>(null);

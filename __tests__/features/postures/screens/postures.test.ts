@@ -6,6 +6,7 @@ import { heldTemplate, watchWith } from "../../../support/launch";
 import {
   button,
   doubleTap,
+  happen,
   longPress,
   openApp,
   openInSession,
@@ -184,4 +185,14 @@ describe("Training", () => {
 
     expect(screen.queryByRole("alert")).toBeNull();
   });
+});
+
+it("an answer to an unknown reminder leaves a capture waiting to be saved", async () => {
+  const app = await capturing();
+  await app.pass(11);
+
+  await happen(() => app.watch.notifier.answer("unknown", "false"));
+  await tap("Save");
+
+  expect(await app.saved("templates")).toHaveLength(1);
 });

@@ -65,7 +65,7 @@ describe("ending early", () => {
   it("closes the session at that moment", () => {
     const moment = momentAt(5400);
 
-    const { record } = endEarly(sessionPlayer().play(5, A).live, moment);
+    const record = endEarly(sessionPlayer().play(5, A).live, moment);
 
     expect(record).toMatchObject({ state: "ended_early", endedAt: moment.at });
   });

@@ -9,6 +9,7 @@ export interface Spec extends TurboModule {
   randomUuid(): string;
   versionName(): string;
   isScreenRound(): boolean;
+  isInFront(): boolean;
   /** The screen left ambient mode with the app still resumed. */
   readonly onWake: CodegenTypes.EventEmitter<void>;
 }

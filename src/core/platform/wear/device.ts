@@ -1,3 +1,4 @@
+import { createNanoEvents } from "nanoevents";
 import type { AppStateStatic, BackHandlerStatic, Linking } from "react-native";
 import type * as Localize from "react-native-localize";
 
@@ -19,11 +20,21 @@ export function createWearDevice({
   linking,
   localize,
 }: DeviceModules): Device {
+  const events = createNanoEvents<{ return(): void }>();
+  appState.addEventListener("change", (state) => {
+    if (state === "active") {
+      events.emit("return");
+    }
+  });
+  // On Wear OS 6 the app stays "active" all through ambient mode.
+  watch.onWake(() => events.emit("return"));
+
   return {
     now: () => watch.elapsedRealtime(),
     randomUuid: () => watch.randomUuid(),
     appVersion: () => watch.versionName(),
     isScreenRound: () => watch.isScreenRound(),
+    isInFront: () => watch.isInFront(),
     languages: () =>
       localize.getLocales().map(({ languageCode }) => languageCode),
     uses24HourClock: () => localize.uses24HourClock(),
@@ -41,18 +52,6 @@ export function createWearDevice({
       return () => subscription.remove();
     },
 
-    onReturn(listener) {
-      const subscriptions = [
-        appState.addEventListener("change", (state) => {
-          if (state === "active") {
-            listener();
-          }
-        }),
-        // On Wear OS 6 the app stays "active" all through ambient mode.
-        watch.onWake(listener),
-      ];
-      return () =>
-        subscriptions.forEach((subscription) => subscription.remove());
-    },
+    onReturn: (listener) => events.on("return", listener),
   };
 }

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { shownFailedSavesAtom } from "../../../atoms/storageStatusAtoms";
+import { failedSavesAtom } from "../../../atoms/storageStatusAtoms";
 import { Icon } from "../../../ui/Icon";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
@@ -14,7 +14,7 @@ const SHOWN_MS = 4000;
 
 /** Caps whichever screen is open for a moment after each failed save. */
 export function SaveFailedBanner() {
-  const failures = useAtomValue(shownFailedSavesAtom);
+  const failures = useAtomValue(failedSavesAtom);
   return failures > 0 ? <Banner key={failures} /> : null;
 }
 

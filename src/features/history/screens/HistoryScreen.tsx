@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { shownPastSessionsAtom } from "../../../atoms/historyAtoms";
+import { pastSessionsAtom } from "../../../atoms/historyAtoms";
 import { someUnreadableAtom } from "../../../atoms/storageStatusAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
 import type { ScreenProps } from "../../../navigation/types";
@@ -14,7 +14,7 @@ import { SessionList } from "../components/SessionList";
 
 export function HistoryScreen({ navigation }: ScreenProps<"History">) {
   const { t } = useTranslation();
-  const sessions = useAtomValue(shownPastSessionsAtom);
+  const sessions = useAtomValue(pastSessionsAtom);
   const templates = useAtomValue(templatesAtom);
   const someUnreadable = useAtomValue(someUnreadableAtom);
   const hasSessions = sessions.length > 0;

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { shownPastSessionsAtom } from "../../../atoms/historyAtoms";
+import { pastSessionsAtom } from "../../../atoms/historyAtoms";
 import { roundsCompleted } from "../../../models/sessionStats";
 import type { ScreenProps } from "../../../navigation/types";
 import { Caption } from "../../../ui/Caption";
@@ -15,7 +15,7 @@ import { RoundsChart } from "../components/RoundsChart";
 export function SessionDetailScreen({ route }: ScreenProps<"SessionDetail">) {
   const { t } = useTranslation();
   const dayAndTime = useDayAndTimeFormat();
-  const session = useAtomValue(shownPastSessionsAtom).find(
+  const session = useAtomValue(pastSessionsAtom).find(
     ({ id }) => id === route.params.sessionId,
   );
   if (!session) {

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { shownHasLiveSessionAtom } from "../../../atoms/historyAtoms";
+import { hasLiveSessionAtom } from "../../../atoms/historyAtoms";
 import { useServices } from "../../../atoms/servicesAtom";
 import { templatesAtom } from "../../../atoms/templateAtoms";
 import { inSlot, SLOTS } from "../../../models/Slot";
@@ -17,7 +17,7 @@ import { StartSession } from "../components/StartSession";
 export function HomeScreen({ navigation }: ScreenProps<"Home">) {
   const { t } = useTranslation();
   const { session } = useServices();
-  const hasLiveSession = useAtomValue(shownHasLiveSessionAtom);
+  const hasLiveSession = useAtomValue(hasLiveSessionAtom);
   const templates = useAtomValue(templatesAtom);
   const trained = SLOTS.filter(
     (slot) => inSlot(templates, slot).length > 0,

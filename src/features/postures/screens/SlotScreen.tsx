@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { shownHasLiveSessionAtom } from "../../../atoms/historyAtoms";
+import { hasLiveSessionAtom } from "../../../atoms/historyAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
 import { MAX_TEMPLATES_PER_SLOT } from "../../../models/PostureTemplate";
 import { inSlot, slotKey } from "../../../models/Slot";
@@ -20,7 +20,7 @@ export function SlotScreen({ navigation, route }: ScreenProps<"Slot">) {
   const dayAndTime = useDayAndTimeFormat();
   const { slot, listOnly } = route.params;
   const templates = inSlot(useAtomValue(templatesAtom), slot);
-  const hasLiveSession = useAtomValue(shownHasLiveSessionAtom);
+  const hasLiveSession = useAtomValue(hasLiveSessionAtom);
   const isEmpty = templates.length === 0;
   const isFull = isSlotFull(templates, slot);
 

@@ -6,14 +6,14 @@ import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
 import { MessageScreen } from "../../../ui/MessageScreen";
-import { shownTrainingAtom } from "../atoms";
+import { trainingAtom } from "../atoms";
 import { CaptureProgress } from "../components/CaptureProgress";
 import { TrainingIntro } from "../components/TrainingIntro";
 
 export function TrainingScreen({ navigation, route }: ScreenProps<"Training">) {
   const { t } = useTranslation();
   const { training } = useServices();
-  const capture = useAtomValue(shownTrainingAtom)?.capture;
+  const capture = useAtomValue(trainingAtom)?.capture;
   const { slot } = route.params;
 
   // Not on unmount: Android may destroy the activity while the capture runs.

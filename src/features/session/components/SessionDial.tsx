@@ -13,7 +13,7 @@ import { ProgressRing } from "../../../ui/ProgressRing";
 import { Segments } from "../../../ui/Segments";
 import { spacing } from "../../../ui/spacing";
 import { useScreenShape } from "../../../ui/useScreenShape";
-import { shownLiveSessionAtom } from "../atoms";
+import { liveSessionAtom } from "../atoms";
 import { MatchMeter } from "./MatchMeter";
 import { RoundClock } from "./RoundClock";
 
@@ -26,7 +26,7 @@ interface Props {
 export function SessionDial({ onPause, onResume, onEnd }: Props) {
   const { t } = useTranslation();
   const { isRound } = useScreenShape();
-  const live = useAtomValue(shownLiveSessionAtom);
+  const live = useAtomValue(liveSessionAtom);
   const hasMotion = useAtomValue(accessAtoms.motion) === "granted";
   if (!live) {
     return null;

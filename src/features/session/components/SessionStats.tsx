@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { shownEventsAtom } from "../../../atoms/historyAtoms";
+import { eventsAtom } from "../../../atoms/historyAtoms";
 import type { Verdict } from "../../../models/ReminderEvent";
 import type { Session } from "../../../models/Session";
 import { totalOf } from "../../../models/sessionStats";
@@ -13,7 +13,7 @@ interface Props {
 
 export function SessionStats({ session }: Props) {
   const { t } = useTranslation();
-  const events = useAtomValue(shownEventsAtom).filter(
+  const events = useAtomValue(eventsAtom).filter(
     ({ sessionId }) => sessionId === session.id,
   );
   const count = (verdict: Verdict) =>

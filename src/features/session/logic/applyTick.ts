@@ -25,9 +25,9 @@ export function applyTick(
   if (before.record.state !== "running") {
     return { live: before, remindOf: null };
   }
-  const checked = closeIfStale(before, now);
-  if (!isLive(checked.record)) {
-    return { live: checked, remindOf: null };
+  const closed = closeIfStale(before, now);
+  if (closed) {
+    return { live: { ...before, record: closed }, remindOf: null };
   }
 
   const sensed: Wrist = { window: windows.at(-1) ?? null, worn };

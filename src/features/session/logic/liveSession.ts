@@ -74,15 +74,14 @@ export function resumeSession(live: LiveSession, moment: Moment): LiveSession {
   );
 }
 
-export function endEarly(live: LiveSession, moment: Moment): LiveSession {
-  const active = markActive(live, moment);
-  return { ...active, record: closeRecord(active.record, "ended_early") };
+export function endEarly(live: LiveSession, moment: Moment): PastSession {
+  return closeRecord(markActive(live, moment).record, "ended_early");
 }
 
 /** Ends a session at its last known moment. */
 export function closeRecord(
   record: Session,
   state: PastSession["state"],
-): Session {
+): PastSession {
   return { ...record, state, endedAt: record.lastActiveAt };
 }

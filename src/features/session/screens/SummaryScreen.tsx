@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import {
-  changeSessionAtom,
-  shownPastSessionsAtom,
+  markSummarySeenAtom,
+  pastSessionsAtom,
 } from "../../../atoms/historyAtoms";
 import { useServices } from "../../../atoms/servicesAtom";
 import { roundsCompleted } from "../../../models/sessionStats";
@@ -21,20 +21,20 @@ import { SessionStats } from "../components/SessionStats";
 export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
   const { t } = useTranslation();
   const { sessionId } = route.params;
-  const session = useAtomValue(shownPastSessionsAtom).find(
+  const session = useAtomValue(pastSessionsAtom).find(
     ({ id }) => id === sessionId,
   );
-  const changeSession = useSetAtom(changeSessionAtom);
+  const markSeen = useSetAtom(markSummarySeenAtom);
   const { reminders } = useServices();
 
   useEffect(
     () =>
       navigation.addListener("beforeRemove", () => {
-        changeSession({ id: sessionId, summarySeen: true });
+        markSeen(sessionId);
         // A notification can outlive its process; it ends with its session's Summary.
         reminders.withdraw();
       }),
-    [changeSession, navigation, reminders, sessionId],
+    [markSeen, navigation, reminders, sessionId],
   );
 
   if (!session) {

@@ -1,11 +1,19 @@
-import { addSessionAtom, changeSessionAtom } from "../../../atoms/historyAtoms";
+import {
+  checkpointAtom,
+  firstCheckpointAtom,
+  moveToHistoryAtom,
+} from "../../../atoms/historyAtoms";
 import type { Persistence } from "../../../atoms/persistence";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import type { Store } from "../../../atoms/store";
 import { templatesAtom } from "../../../atoms/templateAtoms";
 import type { Lease, Sensing } from "../../../core/platform/sensing";
 import type { Device, SensedSecond } from "../../../core/platform/types";
-import { isLive, ROUND_TARGET_SEC } from "../../../models/Session";
+import {
+  isPast,
+  type PastSession,
+  ROUND_TARGET_SEC,
+} from "../../../models/Session";
 import { secondsLeft } from "../../../models/sessionStats";
 import type { AccessService } from "../../access/services/accessService";
 import { liveSessionAtom } from "../atoms";
@@ -72,7 +80,7 @@ export function createSessionService({
     if (lease === starting) {
       const live = beginSession(device.randomUuid(), settings, thisMoment());
       store.set(liveSessionAtom, live);
-      store.set(addSessionAtom, live.record);
+      store.set(firstCheckpointAtom, live.record);
     }
   }
 
@@ -95,14 +103,21 @@ export function createSessionService({
       );
     }
     reminders.withdrawIfExpired(second.now);
-    step(before, live);
+    if (isPast(live.record)) {
+      finish(live.record);
+    } else if (isCheckpoint(before.record, live.record)) {
+      checkpoint(live);
+    } else {
+      store.set(liveSessionAtom, live);
+    }
   }
 
   function pause() {
     endIfStale();
     const live = current();
     if (live?.record.state === "running") {
-      step(live, pauseSession(live, thisMoment()));
+      checkpoint(pauseSession(live, thisMoment()));
+      pauseWhenSettled();
     }
   }
 
@@ -113,7 +128,7 @@ export function createSessionService({
     if (live?.record.state !== "paused") {
       return;
     }
-    step(live, resumeSession(live, thisMoment()));
+    checkpoint(resumeSession(live, thisMoment()));
     try {
       await lease?.run("running", secondsLeft(live.record));
     } catch (error) {
@@ -126,15 +141,16 @@ export function createSessionService({
     endIfStale();
     const live = current();
     if (live) {
-      step(live, endEarly(live, thisMoment()));
+      finish(endEarly(live, thisMoment()));
     }
   }
 
   /** No tick comes to end a session that is paused, or whose service died. */
   function endIfStale() {
     const live = current();
-    if (live) {
-      step(live, closeIfStale(live, device.now()));
+    const closed = live && closeIfStale(live, device.now());
+    if (closed) {
+      finish(closed);
     }
   }
 
@@ -145,19 +161,15 @@ export function createSessionService({
     lease = null;
   }
 
-  function step(before: LiveSession, after: LiveSession) {
-    store.set(liveSessionAtom, isLive(after.record) ? after : null);
-    if (isCheckpoint(before.record, after.record)) {
-      store.set(changeSessionAtom, after.record);
-    }
-    if (!isLive(after.record)) {
-      releaseWhenSettled();
-    } else if (
-      before.record.state === "running" &&
-      after.record.state === "paused"
-    ) {
-      pauseWhenSettled();
-    }
+  function checkpoint(live: LiveSession) {
+    store.set(liveSessionAtom, live);
+    store.set(checkpointAtom, live.record);
+  }
+
+  function finish(record: PastSession) {
+    store.set(liveSessionAtom, null);
+    store.set(moveToHistoryAtom, record);
+    releaseWhenSettled();
   }
 
   // Without its wake lock the watch may sleep halfway through an alert or a write.
