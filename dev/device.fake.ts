@@ -22,6 +22,7 @@ export class FakeDevice implements Device {
   uses24HourClock = () => this.is24Hour;
   onBackButton = (listener: () => void) => this.events.on("back", listener);
   onReturn = (listener: () => void) => this.events.on("return", listener);
+  onLeave = (listener: () => void) => this.events.on("leave", listener);
 
   openSystemSettings() {
     this.timesSettingsOpened += 1;
@@ -30,6 +31,7 @@ export class FakeDevice implements Device {
 
   leaveApp() {
     this.inFront = false;
+    this.events.emit("leave");
   }
 
   returnToApp() {

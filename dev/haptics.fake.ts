@@ -1,9 +1,11 @@
-import type { Haptics } from "../src/core/platform/types";
+import type { Cue, Haptics } from "../src/core/platform/types";
 
 export class FakeHaptics implements Haptics {
+  cues: Cue[] = [];
   pulses = 0;
 
-  pulse() {
+  pulse(cue: Cue = "reminder") {
+    this.cues.push(cue);
     this.pulses += 1;
   }
 }

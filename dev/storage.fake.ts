@@ -20,12 +20,16 @@ export class FakeStorage implements KeyValueStorage {
     return this.items.get(key) ?? null;
   }
 
-  setItem(key: string, value: string) {
-    return this.change(() => this.items.set(key, value));
+  setMany(entries: Record<string, string>) {
+    return this.change(() =>
+      Object.entries(entries).forEach(([key, value]) =>
+        this.items.set(key, value),
+      ),
+    );
   }
 
-  removeItem(key: string) {
-    return this.change(() => this.items.delete(key));
+  removeMany(keys: string[]) {
+    return this.change(() => keys.forEach((key) => this.items.delete(key)));
   }
 
   /** What a new process would find. */

@@ -19,11 +19,22 @@ export class FakeTicker implements Ticker {
   }
 
   describe(notice: OngoingNotice) {
-    this.notice = notice;
+    this.notice &&= notice;
   }
 
-  pause() {
-    this.state = "paused";
+  pause(limitSec: number) {
+    if (this.state !== "stopped") {
+      this.state = "paused";
+      this.limitSec = limitSec;
+    }
+  }
+
+  /** As the service does, it stops itself at its limit. */
+  passSecond() {
+    this.limitSec -= 1;
+    if (this.limitSec === 0) {
+      this.stop();
+    }
   }
 
   stop() {

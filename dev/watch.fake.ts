@@ -21,6 +21,7 @@ export class FakeWatch implements Watch {
 
   passSecond() {
     this.device.clockMs += 1000;
+    this.ticker.passSecond();
     if (this.ticker.state === "ticking") {
       const { clockMs: now, worn, inFront } = this.device;
       this.motion.emitSecond(now);

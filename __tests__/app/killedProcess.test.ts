@@ -18,6 +18,7 @@ async function killAtEverySecond() {
     outcomes.push({
       second,
       answered,
+      matchedSec: totalOf(app.live().record, "matchedSec"),
       session: (await next.saved("sessions"))[0],
       template: (await next.saved("templates"))[0],
       events: await next.saved("events"),
@@ -53,6 +54,14 @@ describe("a process killed at any second of a session", () => {
     );
 
     expect(Math.max(...lost)).toBeLessThanOrEqual(15);
+  });
+
+  it("loses under 5 matched seconds", () => {
+    const lost = outcomes.map(
+      ({ matchedSec, session }) => matchedSec - totalOf(session, "matchedSec"),
+    );
+
+    expect(Math.max(...lost)).toBe(4);
   });
 
   it("loses no reminder", () => {

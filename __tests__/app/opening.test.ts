@@ -145,7 +145,7 @@ describe("a failed read", () => {
     const app = await launch(failingWatch());
 
     app.watch.storage.failsToRead = false;
-    await app.data.retry();
+    await app.data.retryLoad();
 
     expect(app.store.get(templatesAtom)).toEqual([heldTemplate()]);
   });

@@ -1,9 +1,10 @@
-import { clearHistoryAtom } from "../../src/atoms/historyAtoms";
+import { someUnreadableAtom } from "../../src/atoms/storageStatusAtoms";
 import { makeEvent, makeSession, numbered } from "../support/builders";
 import {
   heldTemplate,
   launch,
   launchInSession,
+  promisesSettled,
   watchWith,
 } from "../support/launch";
 
@@ -74,16 +75,28 @@ describe("Clear history", () => {
   it.each(["sessions", "events"])("removes past %s", async (entity) => {
     const app = await launch(watchWith(past));
 
-    app.store.set(clearHistoryAtom);
+    app.data.clearHistory();
 
     expect(await app.saved(entity)).toEqual([]);
+  });
+
+  it("drops a corrupt template for good", async () => {
+    const app = await launch(
+      watchWith({ templates: [heldTemplate(), "corrupt"] }),
+    );
+
+    app.data.clearHistory();
+    await promisesSettled();
+
+    const next = await launch(app.killed());
+    expect(next.store.get(someUnreadableAtom)).toBe(false);
   });
 
   it("keeps the templates' tuning", async () => {
     const templates = [heldTemplate({ matchThreshold: 0.95, falseCount: 2 })];
     const app = await launch(watchWith({ ...past, templates }));
 
-    app.store.set(clearHistoryAtom);
+    app.data.clearHistory();
 
     expect(await app.saved("templates")).toEqual(templates);
   });
@@ -93,7 +106,7 @@ describe("Clear history", () => {
     await app.pass(11);
     const { id } = app.live().record;
 
-    app.store.set(clearHistoryAtom);
+    app.data.clearHistory();
 
     expect(await app.saved("sessions")).toMatchObject([{ id }]);
     expect(await app.saved("events")).toMatchObject([{ sessionId: id }]);

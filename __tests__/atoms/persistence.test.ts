@@ -5,11 +5,13 @@ import {
   changeSettingsAtom,
   settingsAtom,
 } from "../../src/atoms/settingsAtoms";
+import { writeFailureAtom } from "../../src/atoms/storageStatusAtoms";
 import { deleteTemplateAtom } from "../../src/atoms/templateAtoms";
 import {
   holdNextWrite,
   launch,
   launchInSession,
+  never,
   promisesSettled,
   watchWith,
 } from "../support/launch";
@@ -46,6 +48,38 @@ describe("a failed write", () => {
     expect(await app.saved("settings")).toMatchObject([{ rounds: 6 }]);
   });
 
+  it("is tried again when the wearer leaves", async () => {
+    const app = await failedToSaveSixRounds();
+
+    app.watch.device.leaveApp();
+
+    expect(await app.saved("settings")).toMatchObject([{ rounds: 6 }]);
+  });
+
+  it("is tried again after 5 s, then ever less often, down to once a minute", async () => {
+    const app = await launch();
+    const triedAt = [];
+    app.watch.storage.beforeChange = () => triedAt.push(Date.now() / 1000);
+    app.watch.storage.failsToWrite = true;
+
+    app.store.set(changeSettingsAtom, { rounds: 6 });
+    await jest.advanceTimersByTimeAsync(450_000);
+
+    const waits = triedAt
+      .slice(1)
+      .map((at, index) => Math.round(at - triedAt[index]));
+    expect(waits).toEqual([5, 10, 15, 20, 25, 30, 35, 40, 45, 50, 55, 60, 60]);
+  });
+
+  it("is tried again before the service stops", async () => {
+    const app = await failedToSaveSixRounds();
+    await app.training.start({ side: "left", hand: "left" });
+
+    app.training.discard();
+
+    expect(await app.saved("settings")).toMatchObject([{ rounds: 6 }]);
+  });
+
   it("does not stop a session from reminding", async () => {
     const app = await launchInSession();
     app.watch.storage.failsToWrite = true;
@@ -67,6 +101,87 @@ it("a slow write does not land on top of a later one", async () => {
   await finishSlowWrite();
 
   expect(await app.saved("settings")).toMatchObject([{ rounds: 2 }]);
+});
+
+describe("a write that does not answer", () => {
+  async function stuckOnOneRound() {
+    const app = await launch();
+    const landLate = holdNextWrite(app.watch);
+    app.store.set(changeSettingsAtom, { rounds: 1 });
+    await jest.advanceTimersByTimeAsync(5000);
+    return { app, landLate };
+  }
+
+  it("keeps the sensors on for 5 s after End, and no longer", async () => {
+    const app = await launchInSession();
+    await app.pass(1);
+    app.watch.storage.beforeChange = never;
+
+    app.session.end();
+    await app.pass(4);
+    expect(app.watch.ticker.state).toBe("ticking");
+
+    await app.pass(1);
+    expect(app.watch.ticker.state).toBe("stopped");
+  });
+
+  it("counts as failed", async () => {
+    const { app } = await stuckOnOneRound();
+
+    expect(app.store.get(writeFailureAtom)).toEqual({ tries: 1, of: "save" });
+  });
+
+  it("holds up no later write", async () => {
+    const { app } = await stuckOnOneRound();
+
+    app.store.set(changeSettingsAtom, { rounds: 2 });
+
+    expect(await app.saved("settings")).toMatchObject([{ rounds: 2 }]);
+  });
+
+  it("undoes no later write by landing after all", async () => {
+    const { app, landLate } = await stuckOnOneRound();
+    app.store.set(changeSettingsAtom, { rounds: 2 });
+    await promisesSettled();
+
+    await landLate();
+
+    expect(await app.saved("settings")).toMatchObject([{ rounds: 2 }]);
+  });
+
+  it("brings nothing back by landing after Delete all data", async () => {
+    const { app, landLate } = await stuckOnOneRound();
+    app.data.deleteAll();
+    await promisesSettled();
+
+    await landLate();
+
+    expect(app.watch.storage.snapshot()).toEqual({});
+  });
+});
+
+it.each([
+  ["a reminder and its count", (app) => app.pass(1)],
+  [
+    "an answer and its tuning",
+    (app) => app.reminders.answer(app.waiting().id, "false"),
+  ],
+  ["Reset model", (app) => app.data.resetModel()],
+  ["Clear history", (app) => app.data.clearHistory()],
+  ["Delete all data", (app) => app.data.deleteAll()],
+])("one atomic write holds %s", async (_, change) => {
+  const app = await launchInSession();
+  await app.pass(35);
+  app.watch.storage.writes = 0;
+
+  await change(app);
+  await promisesSettled();
+
+  expect(app.watch.storage.writes).toBe(1);
+});
+
+it("opening the app writes nothing", async () => {
+  expect((await launch()).watch.storage.writes).toBe(0);
 });
 
 it("a session makes four routine writes a minute", async () => {

@@ -14,6 +14,9 @@ import { makeTemplate } from "./builders";
 
 export { promisesSettled };
 
+// An earlier test's app must not run on in a later one.
+afterEach(() => jest.clearAllTimers());
+
 /** A template of the pose that the fake wrist holds unless told otherwise. */
 export const heldTemplate = (overrides = {}) =>
   makeTemplate({ gravityMean: WRISTS["left/left"].gravity, ...overrides });
@@ -86,3 +89,6 @@ export function holdNextWrite({ storage }) {
     await promisesSettled();
   };
 }
+
+/** A call that is never answered. */
+export const never = () => new Promise(() => {});

@@ -27,7 +27,10 @@ export const button = (name) => screen.getByRole("button", { name });
 export const tapAtOnce = (text) =>
   happen(() => fireEvent.press(screen.getByText(text)));
 
-const hesitate = () => happen(() => jest.advanceTimersByTime(500));
+/** Lets JS timers run, while the watch's own clock stands still. */
+export const wait = (ms) => happen(() => jest.advanceTimersByTime(ms));
+
+const hesitate = () => wait(1000);
 
 /** Taps each text in turn, too slowly for any two to be a double tap. */
 export async function tap(...texts) {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { makeSession } from "../support/builders";
 import { watchWith } from "../support/launch";
-import { happen, openApp, tap } from "../support/openApp";
+import { openApp, tap, wait } from "../support/openApp";
 
 const januaryAt = (day, hour, minute) => new Date(2027, 0, day, hour, minute);
 const sessionsOn = (day) => [
@@ -63,7 +63,7 @@ describe("the time of day", () => {
     await openApp();
 
     for (const time of ["23:15", "23:16"]) {
-      await happen(() => jest.advanceTimersByTime(60_000));
+      await wait(60_000);
       expect(screen.getByText(time)).toBeVisible();
     }
   });

@@ -11,6 +11,7 @@ import { SaveFailedBanner } from "../features/data/components/SaveFailedBanner";
 import { HoldWhileNotInFront } from "../navigation/holdWhileUnseen";
 import { RootNavigator } from "../navigation/RootNavigator";
 import { colors, themes } from "../ui/theme";
+import { MinuteHand } from "./MinuteHand";
 import type { Runtime } from "./startRuntime";
 
 interface Props {
@@ -28,6 +29,7 @@ export function App({ runtime: { store, translator } }: Props) {
               <SafeAreaView style={styles.app}>
                 <HoldWhileNotInFront>
                   <Screens />
+                  <MinuteHand />
                 </HoldWhileNotInFront>
               </SafeAreaView>
             </PaperProvider>

@@ -1,9 +1,11 @@
-import { checkpointAtom, moveToHistoryAtom } from "../atoms/historyAtoms";
+import { resetModelAtom } from "../atoms/feedbackAtoms";
+import { clearHistoryAtom } from "../atoms/historyAtoms";
 import type { Persistence } from "../atoms/persistence";
 import { loadStatusAtom } from "../atoms/storageStatusAtoms";
 import type { Store } from "../atoms/store";
+import { deleteTemplateAtom } from "../atoms/templateAtoms";
+import { ENTITIES } from "../core/storage/format";
 import type { TrainingService } from "../features/postures/services/trainingService";
-import { closeOrphan } from "../features/session/logic/interruption";
 import type { ReminderService } from "../features/session/services/reminderService";
 import type { SessionService } from "../features/session/services/sessionService";
 
@@ -15,9 +17,7 @@ interface Dependencies {
   training: TrainingService;
 }
 
-export type DataService = ReturnType<typeof createDataService>;
-
-/** Opens and deletes the wearer's data as a whole. */
+/** Opens and erases the wearer's data, which concerns every feature at once. */
 export function createDataService({
   store,
   persistence,
@@ -25,26 +25,9 @@ export function createDataService({
   reminders,
   training,
 }: Dependencies) {
-  async function open() {
-    try {
-      await persistence.load();
-    } catch {
-      store.set(loadStatusAtom, "failed");
-      return;
-    }
-    // A checkpoint in storage belongs to a session that has lost its process.
-    const orphan = store.get(checkpointAtom);
-    if (orphan) {
-      store.set(moveToHistoryAtom, closeOrphan(orphan, Date.now()));
-    }
-    store.set(loadStatusAtom, "ready");
-  }
-
-  async function retry() {
-    if (store.get(loadStatusAtom) === "failed") {
-      store.set(loadStatusAtom, "loading");
-      await open();
-    }
+  function open() {
+    whenReady(session.endOrphan);
+    persistence.load();
   }
 
   /** Runs `action` once the data is open, which may be at once or after a Retry. */
@@ -59,13 +42,37 @@ export function createDataService({
     });
   }
 
+  function deleteTemplate(id: string) {
+    store.set(deleteTemplateAtom, id);
+    persistence.erased(["templates"]);
+  }
+
+  function resetModel() {
+    store.set(resetModelAtom);
+    persistence.erased(["templates", "events"]);
+  }
+
+  function clearHistory() {
+    store.set(clearHistoryAtom);
+    // Unreadable records go too, whichever key holds them.
+    persistence.erased(ENTITIES);
+  }
+
   function deleteAll() {
+    persistence.wipe();
     session.discard();
     training.discard();
     reminders.withdraw();
-    persistence.wipe();
-    store.set(loadStatusAtom, "ready");
   }
 
-  return { open, retry, whenReady, deleteAll };
+  return {
+    open,
+    whenReady,
+    retryLoad: persistence.load,
+    saveNow: persistence.flush,
+    deleteTemplate,
+    resetModel,
+    clearHistory,
+    deleteAll,
+  };
 }

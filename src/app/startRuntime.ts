@@ -1,10 +1,12 @@
 import { createStore } from "jotai";
 
+import { clockAtom } from "../atoms/clockAtom";
 import { createPersistence } from "../atoms/persistence";
 import { servicesAtom } from "../atoms/servicesAtom";
 import { languageAtom, systemLanguagesAtom } from "../atoms/settingsAtoms";
 import { createTranslator } from "../core/i18n/translator";
 import { createSensing } from "../core/platform/sensing";
+import { createTimeouts } from "../core/platform/timeouts";
 import type { Watch } from "../core/platform/types";
 import { createAccessService } from "../features/access/services/accessService";
 import { createTrainingService } from "../features/postures/services/trainingService";
@@ -25,23 +27,24 @@ export function startRuntime(watch: Watch) {
     translator.changeLanguage(store.get(languageAtom)),
   );
 
-  const persistence = createPersistence(store, watch.storage);
-  const sensing = createSensing(watch, translator);
-  const access = createAccessService(store, watch);
-  const reminders = createReminderService(
-    store,
-    watch,
-    createAlerter(watch, translator),
+  const timeouts = createTimeouts(watch);
+  const persistence = createPersistence(store, watch.storage, timeouts);
+  const alerter = createAlerter(watch, translator, timeouts);
+  // Without its wake lock the watch may sleep halfway through an alert or a write.
+  const sensing = createSensing(watch, translator, timeouts, () =>
+    Promise.all([alerter.settled(), persistence.flush()]),
   );
+
+  const access = createAccessService(store, watch);
+  const reminders = createReminderService(store, watch, alerter, timeouts);
   const session = createSessionService({
     store,
     device,
     sensing,
-    access,
     reminders,
-    persistence,
+    timeouts,
   });
-  const training = createTrainingService(store, watch, sensing);
+  const training = createTrainingService(store, watch, sensing, timeouts);
   const data = createDataService({
     store,
     persistence,
@@ -49,24 +52,6 @@ export function startRuntime(watch: Watch) {
     reminders,
     training,
   });
-
-  /** Takes in whatever changed while nobody was looking. */
-  function catchUp() {
-    store.set(systemLanguagesAtom, device.languages());
-    access.refresh();
-    persistence.retryFailedWrites();
-    session.endIfStale();
-    training.endIfStale();
-    reminders.withdrawIfExpired(device.now());
-  }
-
-  device.onReturn(catchUp);
-  notifier.onAnswer((id, answer) =>
-    data.whenReady(() => reminders.answer(id, answer)),
-  );
-  catchUp();
-  data.open();
-
   const services = {
     device,
     haptics,
@@ -77,5 +62,22 @@ export function startRuntime(watch: Watch) {
     data,
   };
   store.set(servicesAtom, services);
+
+  /** Takes in whatever changed while nobody was looking. */
+  function catchUp() {
+    store.set(clockAtom, Date.now());
+    store.set(systemLanguagesAtom, device.languages());
+    access.refresh();
+  }
+
+  device.onReturn(catchUp);
+  device.onReturn(persistence.flush);
+  device.onLeave(persistence.flush);
+  notifier.onAnswer((id, answer) =>
+    data.whenReady(() => reminders.answer(id, answer)),
+  );
+  catchUp();
+  data.open();
+
   return { ...services, watch, store, translator };
 }

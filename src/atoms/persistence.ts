@@ -1,61 +1,95 @@
 import { type Atom, atom } from "jotai";
 import type { GenericSchema } from "valibot";
 
+import type { Timeouts } from "../core/platform/timeouts";
 import type { KeyValueStorage } from "../core/platform/types";
-import { decodeRecords, ENTITY_KEYS } from "../core/storage/format";
+import {
+  decodeRecords,
+  ENTITIES,
+  type Entity,
+  ENTITY_KEYS,
+} from "../core/storage/format";
 import { createWriter } from "../core/storage/writer";
 import { postureTemplateSchema } from "../models/PostureTemplate";
 import { reminderEventSchema } from "../models/ReminderEvent";
 import { isLive, isPast, sessionSchema } from "../models/Session";
 import { DEFAULT_SETTINGS, settingsSchema } from "../models/Settings";
-import { checkpointAtom, eventsAtom, pastSessionsAtom } from "./historyAtoms";
+import {
+  checkpointAtom,
+  clearHistoryAtom,
+  eventsAtom,
+  pastSessionsAtom,
+} from "./historyAtoms";
 import { settingsAtom } from "./settingsAtoms";
-import { failedSavesAtom, someUnreadableAtom } from "./storageStatusAtoms";
+import {
+  loadStatusAtom,
+  someUnreadableAtom,
+  writeFailureAtom,
+} from "./storageStatusAtoms";
 import type { Store } from "./store";
 import { templatesAtom } from "./templateAtoms";
 
-const settingsAsListAtom = atom((get) => [get(settingsAtom)]);
-const sessionsAtom = atom((get) => {
-  const past = get(pastSessionsAtom);
-  const checkpoint = get(checkpointAtom);
-  return checkpoint ? [...past, checkpoint] : past;
-});
+const READ_LIMIT_MS = 10_000;
+
+const RECORD_ATOMS: Record<Entity, Atom<unknown[]>> = {
+  settings: atom((get) => [get(settingsAtom)]),
+  templates: templatesAtom,
+  sessions: atom((get) => {
+    const past = get(pastSessionsAtom);
+    const checkpoint = get(checkpointAtom);
+    return checkpoint ? [...past, checkpoint] : past;
+  }),
+  events: eventsAtom,
+};
 
 export type Persistence = ReturnType<typeof createPersistence>;
 
 /** Fills the four entities' atoms from storage, and saves each change to them. */
-export function createPersistence(store: Store, storage: KeyValueStorage) {
-  const writer = createWriter(storage, (allSaved) =>
-    store.set(failedSavesAtom, (failures) => (allSaved ? 0 : failures + 1)),
-  );
-  // A store that was not read is not an empty one: never write over it.
-  let mayWrite = false;
+export function createPersistence(
+  store: Store,
+  storage: KeyValueStorage,
+  timeouts: Timeouts,
+) {
+  const writer = createWriter({
+    storage,
+    timeouts,
+    recordsOf: (entity) => store.get(RECORD_ATOMS[entity]),
+    afterWrite: (failure) => store.set(writeFailureAtom, failure),
+  });
+  const isReady = () => store.get(loadStatusAtom) === "ready";
 
-  saveOnChange(ENTITY_KEYS.settings, settingsAsListAtom);
-  saveOnChange(ENTITY_KEYS.templates, templatesAtom);
-  saveOnChange(ENTITY_KEYS.sessions, sessionsAtom);
-  saveOnChange(ENTITY_KEYS.events, eventsAtom);
-
-  function saveOnChange(key: string, recordsAtom: Atom<unknown[]>) {
-    store.sub(recordsAtom, () => {
-      if (mayWrite) {
-        writer.save(key, store.get(recordsAtom));
+  for (const entity of ENTITIES) {
+    store.sub(RECORD_ATOMS[entity], () => {
+      // A store that was not read is not an empty one: never write over it.
+      if (isReady()) {
+        writer.changed(entity);
       }
     });
   }
 
-  async function read<T>(key: string, schema: GenericSchema<unknown, T>) {
-    return decodeRecords(await storage.getItem(key), schema);
+  async function read<T>(entity: Entity, schema: GenericSchema<unknown, T>) {
+    return decodeRecords(await storage.getItem(ENTITY_KEYS[entity]), schema);
   }
 
-  /** Rejects, having changed nothing, if any key cannot be read. */
+  /** Reads all keys or none, and sets the load status. */
   async function load() {
-    const entities = await Promise.all([
-      read(ENTITY_KEYS.settings, settingsSchema),
-      read(ENTITY_KEYS.templates, postureTemplateSchema),
-      read(ENTITY_KEYS.sessions, sessionSchema),
-      read(ENTITY_KEYS.events, reminderEventSchema),
+    const reading = Promise.all([
+      read("settings", settingsSchema),
+      read("templates", postureTemplateSchema),
+      read("sessions", sessionSchema),
+      read("events", reminderEventSchema),
     ]);
+    const entities = await timeouts
+      .limit(reading, READ_LIMIT_MS)
+      .catch(() => null);
+    // Another Retry, or Delete all data, came first.
+    if (isReady()) {
+      return;
+    }
+    if (!entities) {
+      store.set(loadStatusAtom, "failed");
+      return;
+    }
     const [settings, templates, sessions, events] = entities;
     store.set(settingsAtom, settings.records[0] ?? DEFAULT_SETTINGS);
     store.set(templatesAtom, templates.records);
@@ -66,25 +100,17 @@ export function createPersistence(store: Store, storage: KeyValueStorage) {
       someUnreadableAtom,
       entities.some((entity) => entity.someUnreadable),
     );
-    mayWrite = true;
+    store.set(loadStatusAtom, "ready");
   }
 
   function wipe() {
     store.set(settingsAtom, DEFAULT_SETTINGS);
     store.set(templatesAtom, []);
-    store.set(pastSessionsAtom, []);
     store.set(checkpointAtom, null);
-    store.set(eventsAtom, []);
-    store.set(someUnreadableAtom, false);
-    // Each removal replaces whatever still waits to be written to its key.
-    Object.values(ENTITY_KEYS).forEach(writer.remove);
-    mayWrite = true;
+    store.set(clearHistoryAtom);
+    store.set(loadStatusAtom, "ready");
+    writer.wipe();
   }
 
-  return {
-    load,
-    wipe,
-    retryFailedWrites: writer.retry,
-    settled: writer.settled,
-  };
+  return { load, wipe, flush: writer.flush, erased: writer.erased };
 }

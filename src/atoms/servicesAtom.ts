@@ -21,7 +21,6 @@ export interface Services {
   reminders: {
     answer(id: string, given: Answer): void;
     withdraw(): void;
-    withdrawIfExpired(now: number): void;
   };
   training: {
     start(slot: Slot): Promise<void>;
@@ -29,7 +28,12 @@ export interface Services {
     discard(): void;
   };
   data: {
-    retry(): Promise<void>;
+    retryLoad(): Promise<void>;
+    /** Resolves to whether storage now holds all that the app shows. */
+    saveNow(): Promise<boolean>;
+    deleteTemplate(id: string): void;
+    resetModel(): void;
+    clearHistory(): void;
     deleteAll(): void;
   };
 }

@@ -1,9 +1,11 @@
 import { atom } from "jotai";
 
+import type { WriteFailure } from "../core/storage/writer";
+
 export const loadStatusAtom = atom<"loading" | "ready" | "failed">("loading");
 
 /** Whether a corrupt record was dropped on this launch. */
 export const someUnreadableAtom = atom(false);
 
-/** How many tries to save have failed since the last that worked. */
-export const failedSavesAtom = atom(0);
+/** Set for as long as writes fail. */
+export const writeFailureAtom = atom<WriteFailure | null>(null);

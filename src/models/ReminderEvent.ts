@@ -16,3 +16,6 @@ export type ReminderEvent = v.InferOutput<typeof reminderEventSchema>;
 export const ANSWERS = ["accurate", "false", "dismiss"] as const;
 export type Answer = (typeof ANSWERS)[number];
 export type Verdict = Exclude<Answer, "dismiss">;
+
+/** How long a reminder waits for its answer. */
+export const REMINDER_LIFETIME_MS = 5 * 60_000;

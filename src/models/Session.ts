@@ -6,6 +6,9 @@ import { settingsSchema } from "./Settings";
 export const ROUND_MINUTES = 10;
 export const ROUND_TARGET_SEC = ROUND_MINUTES * 60;
 
+/** A session that stands paused for longer is over. */
+export const MAX_PAUSE_SEC = 3600;
+
 const roundStatSchema = v.object({
   index: countField,
   elapsedSec: numberField(0, ROUND_TARGET_SEC),

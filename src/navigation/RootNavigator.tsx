@@ -9,7 +9,6 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { ReminderLayer } from "../features/session/components/ReminderLayer";
-import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import { colors } from "../ui/theme";
 import { firstStack, useFollowSession } from "./landing";
 import { ScreenStack } from "./ScreenStack";
@@ -31,17 +30,15 @@ export function RootNavigator() {
   return (
     <GestureDetector gesture={swipeBack}>
       <View collapsable={false} style={styles.fill}>
-        <DoubleTapGuard>
-          <ReminderLayer>
-            <NavigationContainer
-              ref={navigation}
-              theme={theme}
-              initialState={initialState}
-            >
-              <ScreenStack />
-            </NavigationContainer>
-          </ReminderLayer>
-        </DoubleTapGuard>
+        <ReminderLayer>
+          <NavigationContainer
+            ref={navigation}
+            theme={theme}
+            initialState={initialState}
+          >
+            <ScreenStack />
+          </NavigationContainer>
+        </ReminderLayer>
       </View>
     </GestureDetector>
   );

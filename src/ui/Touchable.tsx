@@ -1,7 +1,7 @@
 import { useSetAtom } from "jotai";
 import { TouchableRipple, type TouchableRippleProps } from "react-native-paper";
 
-import { tapAtom } from "./DoubleTapGuard";
+import { tapAtom } from "./tapGuard";
 
 interface Props extends TouchableRippleProps {
   onPress: () => void;

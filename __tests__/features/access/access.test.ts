@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { watchWith } from "../../support/launch";
-import { button, openApp, openInSession, tap } from "../../support/openApp";
+import { never, watchWith } from "../../support/launch";
+import {
+  button,
+  openApp,
+  openInSession,
+  tap,
+  wait,
+} from "../../support/openApp";
 
 const MOTION_OFF = "Motion access is off – enable it in system settings";
 const TO_TRAINING = ["Postures", "Left side / left hand", "Add template"];
@@ -20,7 +26,7 @@ describe("motion access", () => {
 
   it("is not shown as denied while the wearer is still being asked", async () => {
     const app = await openApp(without("motion", watchWith({ templates: [] })));
-    app.watch.motion.requestPermission = () => new Promise(() => {});
+    app.watch.motion.requestPermission = never;
 
     await tap(...TO_TRAINING);
 
@@ -141,3 +147,41 @@ it("a service that fails to resume a session gives a message", async () => {
 
   expect(screen.getByText("Couldn’t start the sensors")).toBeVisible();
 });
+
+describe("Start session", () => {
+  it("asks for notifications the first time only", async () => {
+    const app = await openInSession(without("notifier"));
+
+    await tap("End", "End", "Done", "Start session");
+
+    expect(app.watch.notifier.timesAsked).toBe(1);
+  });
+
+  it("goes on when the wearer returns from a dialog that never answered", async () => {
+    const watch = without("notifier");
+    watch.notifier.requestPermission = never;
+    const app = await openInSession(watch);
+
+    await app.comeBack();
+
+    expect(watch.ticker.state).toBe("ticking");
+  });
+});
+
+it.each([
+  ["a session", ["Start session"]],
+  ["a capture", [...TO_TRAINING, "Start"]],
+])(
+  "a service that hangs as it starts %s gives a message after 10 s",
+  async (_, taps) => {
+    const app = await openApp();
+    app.watch.ticker.start = never;
+    await tap(...taps);
+
+    await wait(9999);
+    expect(screen.queryByText("Couldn’t start the sensors")).toBeNull();
+
+    await wait(1);
+    expect(screen.getByText("Couldn’t start the sensors")).toBeVisible();
+  },
+);

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { watchWith } from "../../support/launch";
-import { happen, openApp, tap, tapAtOnce } from "../../support/openApp";
+import { openApp, tap, tapAtOnce, wait } from "../../support/openApp";
 
 describe("after a failed read", () => {
   function openUnreadable() {
@@ -47,7 +47,7 @@ describe("after a failed write", () => {
     await failToSave();
     expect(screen.getByText("Couldn’t save")).toBeVisible();
 
-    await happen(() => jest.advanceTimersByTime(4000));
+    await wait(4000);
 
     expect(screen.queryByText("Couldn’t save")).toBeNull();
   });

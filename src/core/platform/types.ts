@@ -25,7 +25,7 @@ export interface Tick {
 }
 
 /** A tick, with the windows that came since the one before it. */
-export interface SensedSecond extends Tick {
+export interface SensedTick extends Tick {
   windows: MotionWindow[];
 }
 
@@ -38,11 +38,11 @@ export interface OngoingNotice {
 
 /** The one clock that runs with the screen off. */
 export interface Ticker {
-  /** Starts or resumes ticks and sensors, awake for `limitSec` at most. */
+  /** Starts or resumes ticks and sensors. The service stops itself after `limitSec`. */
   start(notice: OngoingNotice, limitSec: number): Promise<void>;
   describe(notice: OngoingNotice): void;
-  /** Stops ticks and sensors and lets the watch sleep. The service stays up. */
-  pause(): void;
+  /** Stops ticks and sensors and lets the watch sleep. The service stays for `limitSec`. */
+  pause(limitSec: number): void;
   stop(): void;
   /** A second's windows come first, then its tick. */
   onTick(listener: (tick: Tick) => void): Unsubscribe;
@@ -63,14 +63,19 @@ export interface Notifier extends PermissionGate {
   onAnswer(listener: (reminderId: string, answer: Answer) => void): Unsubscribe;
 }
 
+/** Each has a vibration of its own. */
+export type Cue = "reminder" | "holdStill" | "captured" | "tryAgain";
+
 export interface Haptics {
-  pulse(): void;
+  /** With no cue, it is the reminder's. */
+  pulse(cue?: Cue): void;
 }
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  /** Each of these two changes all of its keys or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
 }
 
 export interface Device {
@@ -89,6 +94,7 @@ export interface Device {
   onBackButton(listener: () => void): Unsubscribe;
   /** The wearer is looking again: the app was opened, or its screen woke. */
   onReturn(listener: () => void): Unsubscribe;
+  onLeave(listener: () => void): Unsubscribe;
 }
 
 /** All that the app asks of the watch. An entry point hands it in. */

@@ -9,6 +9,9 @@ export const ENTITY_KEYS = {
   events: "sidelong.events",
 };
 
+export type Entity = keyof typeof ENTITY_KEYS;
+export const ENTITIES = Object.keys(ENTITY_KEYS) as Entity[];
+
 const newerFormat = v.object({
   version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)),
 });

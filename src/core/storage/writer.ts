@@ -1,55 +1,107 @@
+import { oneAtATime } from "../oneAtATime";
+import type { Timeouts } from "../platform/timeouts";
 import type { KeyValueStorage } from "../platform/types";
-import { encodeRecords } from "./format";
+import { encodeRecords, ENTITIES, type Entity, ENTITY_KEYS } from "./format";
+
+const WRITE_LIMIT_MS = 5000;
+const RETRY_STEP_MS = 5000;
+const SLOWEST_RETRY_MS = 60_000;
+
+export interface WriteFailure {
+  /** How many writes in a row have failed. */
+  tries: number;
+  /** "erase" if storage still holds something that the wearer erased. */
+  of: "save" | "erase";
+}
+
+interface Dependencies {
+  storage: KeyValueStorage;
+  timeouts: Timeouts;
+  /** What an entity's key should hold now. */
+  recordsOf(entity: Entity): unknown[];
+  afterWrite(failure: WriteFailure | null): void;
+}
 
 /**
- * Makes one change at a time, so that changes land in order. A change that
- * fails is tried again with the next, unless a newer one to its key replaces it.
+ * Brings storage up to date, one atomic write at a time. All that changed in
+ * one turn goes in one write, and a write that fails is tried until it works.
  */
-export function createWriter(
-  storage: KeyValueStorage,
-  onFlushed: (allSaved: boolean) => void,
-) {
-  const unsaved = new Map<string, () => Promise<void>>();
-  let flushing = Promise.resolve();
-  let isFlushQueued = false;
+export function createWriter({
+  storage,
+  timeouts,
+  recordsOf,
+  afterWrite,
+}: Dependencies) {
+  const unsaved = new Set<Entity>();
+  let isErasing = false;
+  let isWiped = false;
+  let failedTries = 0;
+  const flush = oneAtATime(writeUnsaved);
+  const retry = timeouts.create(flush);
 
-  function queue(key: string, change: () => Promise<void>) {
-    unsaved.set(key, change);
-    flushSoon();
+  function changed(entity: Entity) {
+    isWiped = false;
+    queue([entity]);
   }
 
-  function flushSoon() {
-    if (!isFlushQueued) {
-      isFlushQueued = true;
-      flushing = flushing.then(flush);
+  function erased(entities: Entity[]) {
+    isErasing = true;
+    queue(entities);
+  }
+
+  function wipe() {
+    isWiped = true;
+    erased(ENTITIES);
+  }
+
+  function queue(entities: Entity[]) {
+    entities.forEach((entity) => unsaved.add(entity));
+    flush();
+  }
+
+  /** Resolves to whether storage took it. */
+  async function writeUnsaved() {
+    if (unsaved.size === 0) {
+      return true;
+    }
+    const entities = [...unsaved];
+    const wasErasing = isErasing;
+    unsaved.clear();
+    isErasing = false;
+
+    const written = write(entities);
+    try {
+      await timeouts.limit(written, WRITE_LIMIT_MS);
+      failedTries = 0;
+      afterWrite(null);
+      return true;
+    } catch {
+      entities.forEach((entity) => unsaved.add(entity));
+      isErasing ||= wasErasing;
+      failedTries += 1;
+      afterWrite({ tries: failedTries, of: isErasing ? "erase" : "save" });
+      retry.start(Math.min(failedTries * RETRY_STEP_MS, SLOWEST_RETRY_MS));
+      // If it was only slow, it may yet land on top of a newer one.
+      written.then(
+        () => queue(entities),
+        () => {},
+      );
+      return false;
     }
   }
 
-  async function flush() {
-    isFlushQueued = false;
-    let allSaved = true;
-    for (const [key, change] of unsaved) {
-      try {
-        await change();
-        if (unsaved.get(key) === change) {
-          unsaved.delete(key);
-        }
-      } catch {
-        allSaved = false;
-      }
-    }
-    onFlushed(allSaved);
+  function write(entities: Entity[]) {
+    return isWiped
+      ? storage.removeMany(Object.values(ENTITY_KEYS))
+      : storage.setMany(
+          Object.fromEntries(
+            entities.map((entity) => [
+              ENTITY_KEYS[entity],
+              encodeRecords(recordsOf(entity)),
+            ]),
+          ),
+        );
   }
 
-  return {
-    save(key: string, records: unknown[]) {
-      queue(key, () => storage.setItem(key, encodeRecords(records)));
-    },
-    remove(key: string) {
-      queue(key, () => storage.removeItem(key));
-    },
-    retry: flushSoon,
-    /** Resolves once every change so far has landed or failed. */
-    settled: () => flushing,
-  };
+  return { changed, erased, wipe, flush };
 }

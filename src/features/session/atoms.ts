@@ -1,16 +1,11 @@
 import { atom } from "jotai";
 
+import type { ReminderEvent } from "../../models/ReminderEvent";
 import type { LiveSession } from "./logic/liveSession";
-
-export interface WaitingReminder {
-  id: string;
-  /** Monotonic time, in ms. */
-  expires: number;
-}
 
 export const liveSessionAtom = atom<LiveSession | null>(null);
 
-export const waitingReminderAtom = atom<WaitingReminder | null>(null);
+export const waitingReminderAtom = atom<ReminderEvent | null>(null);
 
 /** The reminder that was last answered or dismissed. */
 export const lastAnsweredAtom = atom<string | null>(null);

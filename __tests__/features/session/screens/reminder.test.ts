@@ -11,6 +11,7 @@ import {
   openInSession,
   tap,
   tapAtOnce,
+  wait,
 } from "../../../support/openApp";
 
 describe("the reminder overlay", () => {
@@ -43,7 +44,7 @@ describe("the reminder overlay", () => {
   it("takes no answer from a tap that lands as it appears", async () => {
     const app = await openInSession();
     await tap("Pause", "Resume");
-    await happen(() => jest.advanceTimersByTime(1000));
+    await wait(1000);
     await app.pass(11);
 
     await tapAtOnce("False alarm");
@@ -83,7 +84,7 @@ describe("a reminder on the plan's last second", () => {
   it("gives way to Summary after five minutes on screen", async () => {
     await reachIt();
 
-    await happen(() => jest.advanceTimersByTime(300_000));
+    await wait(300_000);
 
     expect(screen.getByText("Session done")).toBeVisible();
   });

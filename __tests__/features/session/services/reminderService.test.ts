@@ -150,7 +150,7 @@ describe("a notification's answer on a cold start", () => {
     const next = await coldStart(watch, id);
 
     watch.storage.failsToRead = false;
-    await next.data.retry();
+    await next.data.retryLoad();
 
     expect(await next.saved("templates")).toMatchObject([{ falseCount: 1 }]);
   });

@@ -5,12 +5,14 @@ type Reminder = {
   body: string;
   channelName: string;
   vibrate: boolean;
+  vibration: number[];
   timeoutMs: number;
   buttons: { label: string; url: string }[];
 };
 
 export interface Spec extends TurboModule {
-  pulse(): void;
+  /** Off and on times in ms. */
+  pulse(vibration: number[]): void;
   areNotificationsEnabled(): boolean;
   isReminderChannelBlocked(): boolean;
   /** Whether the wearer has turned the vibrating channel's vibration off. */

@@ -19,7 +19,7 @@ export interface Spec extends TurboModule {
   hasMotionAccess(): boolean;
   start(notice: Notice, limitMs: number): Promise<void>;
   describe(notice: Notice): void;
-  pause(): void;
+  pause(limitMs: number): void;
   stop(): void;
   readonly onSecond: CodegenTypes.EventEmitter<NativeSecond>;
 }

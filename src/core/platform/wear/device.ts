@@ -20,12 +20,10 @@ export function createWearDevice({
   linking,
   localize,
 }: DeviceModules): Device {
-  const events = createNanoEvents<{ return(): void }>();
-  appState.addEventListener("change", (state) => {
-    if (state === "active") {
-      events.emit("return");
-    }
-  });
+  const events = createNanoEvents<{ return(): void; leave(): void }>();
+  appState.addEventListener("change", (state) =>
+    events.emit(state === "active" ? "return" : "leave"),
+  );
   // On Wear OS 6 the app stays "active" all through ambient mode.
   watch.onWake(() => events.emit("return"));
 
@@ -53,5 +51,6 @@ export function createWearDevice({
     },
 
     onReturn: (listener) => events.on("return", listener),
+    onLeave: (listener) => events.on("leave", listener),
   };
 }

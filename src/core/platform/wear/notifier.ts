@@ -4,6 +4,7 @@ import { ANSWERS } from "../../../models/ReminderEvent";
 import type { Spec as AlertsModule } from "../native/NativeAlerts";
 import type { Device, Notifier } from "../types";
 import { answerUrl, type Links, onAnswerLink } from "./answerLinks";
+import { VIBRATIONS } from "./vibrations";
 
 export interface NotifierModules {
   linking: Links;
@@ -35,6 +36,7 @@ export function createWearNotifier(
         body,
         channelName,
         vibrate,
+        vibration: VIBRATIONS.reminder,
         timeoutMs: lifetimeMs,
         buttons: ANSWERS.map((answer) => ({
           label: labels[answer],

@@ -46,7 +46,7 @@ export function createWearSensors(
         return monitor.start(notice, limitSec * 1000);
       },
       describe: (notice) => monitor.describe(notice),
-      pause: () => monitor.pause(),
+      pause: (limitSec) => monitor.pause(limitSec * 1000),
       stop: () => monitor.stop(),
       onTick: (listener) => events.on("tick", listener),
     },

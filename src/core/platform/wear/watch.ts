@@ -3,6 +3,7 @@ import type { KeyValueStorage, Watch } from "../types";
 import { createWearDevice, type DeviceModules } from "./device";
 import { createWearNotifier, type NotifierModules } from "./notifier";
 import { createWearSensors } from "./sensors";
+import { VIBRATIONS } from "./vibrations";
 
 /** Part of the stored format: another name would open an empty database. */
 const DATABASE_NAME = "sidelong";
@@ -19,7 +20,9 @@ export function createWearWatch(modules: WearModules): Watch {
   return {
     ...createWearSensors(modules.monitor, modules.permissions),
     notifier: createWearNotifier(modules, device),
-    haptics: { pulse: () => modules.alerts.pulse() },
+    haptics: {
+      pulse: (cue = "reminder") => modules.alerts.pulse(VIBRATIONS[cue]),
+    },
     storage: modules.openStorage(DATABASE_NAME),
     device,
   };

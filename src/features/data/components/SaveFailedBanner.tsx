@@ -1,27 +1,25 @@
 import { useAtomValue } from "jotai";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { failedSavesAtom } from "../../../atoms/storageStatusAtoms";
+import { writeFailureAtom } from "../../../atoms/storageStatusAtoms";
 import { Icon } from "../../../ui/Icon";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { colors } from "../../../ui/theme";
-import { useTimeout } from "../../../ui/useTimeout";
+import { useHasWaited } from "../../../ui/useHasWaited";
 
 const SHOWN_MS = 4000;
 
 /** Caps whichever screen is open for a moment after each failed save. */
 export function SaveFailedBanner() {
-  const failures = useAtomValue(failedSavesAtom);
-  return failures > 0 ? <Banner key={failures} /> : null;
+  const failure = useAtomValue(writeFailureAtom);
+  return failure && <Banner key={failure.tries} />;
 }
 
 function Banner() {
   const { t } = useTranslation();
-  const [isShown, setShown] = useState(true);
-  useTimeout(() => setShown(false), SHOWN_MS);
+  const isShown = !useHasWaited(SHOWN_MS);
 
   return isShown ? (
     <View accessible role="alert" aria-live="assertive" style={styles.banner}>

@@ -13,7 +13,7 @@ export function LoadFailedScreen({ navigation }: ScreenProps<"LoadFailed">) {
   return (
     <ListScreen title={t("data.loadFailed")}>
       <Caption>{t("data.loadFailedDetail")}</Caption>
-      <Button icon="reset" label={t("common.retry")} onPress={data.retry} />
+      <Button icon="reset" label={t("common.retry")} onPress={data.retryLoad} />
       <Row
         destructive
         icon="delete"

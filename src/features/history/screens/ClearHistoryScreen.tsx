@@ -1,7 +1,6 @@
-import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { clearHistoryAtom } from "../../../atoms/historyAtoms";
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { ConfirmScreen } from "../../../ui/ConfirmScreen";
 
@@ -9,7 +8,7 @@ export function ClearHistoryScreen({
   navigation,
 }: ScreenProps<"ClearHistory">) {
   const { t } = useTranslation();
-  const clearHistory = useSetAtom(clearHistoryAtom);
+  const { data } = useServices();
   return (
     <ConfirmScreen
       icon="delete"
@@ -17,7 +16,7 @@ export function ClearHistoryScreen({
       detail={t("history.clearDetail")}
       confirmLabel={t("history.clearConfirm")}
       onConfirm={() => {
-        clearHistory();
+        data.clearHistory();
         navigation.goBack();
       }}
       onCancel={navigation.goBack}

@@ -16,7 +16,7 @@ import { StartSession } from "../components/StartSession";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">) {
   const { t } = useTranslation();
-  const { session } = useServices();
+  const { access, session } = useServices();
   const hasLiveSession = useAtomValue(hasLiveSessionAtom);
   const templates = useAtomValue(templatesAtom);
   const trained = SLOTS.filter(
@@ -41,7 +41,10 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">) {
         <StartSession
           isTrained={trained > 0}
           onStart={() =>
-            session.start().catch(() => navigation.navigate("SensorsFailed"))
+            access
+              .ask("notifications")
+              .then(session.start)
+              .catch(() => navigation.navigate("SensorsFailed"))
           }
         />
       )}

@@ -1,5 +1,5 @@
 import { type CaptureResult, measurePose } from "../../../core/motion/pose";
-import type { SensedSecond } from "../../../core/platform/types";
+import type { Cue, SensedTick } from "../../../core/platform/types";
 import { secondsDue } from "../../../core/secondsDue";
 import type { MotionWindow } from "../../../models/MotionWindow";
 
@@ -20,33 +20,31 @@ export function beginCapture(now: number): RunningCapture {
   return { phase: "running", began: now, elapsedSec: 0, windows: [] };
 }
 
-/**
- * Moves the countdown or the capture on by one tick. The wearer cannot see the
- * watch in the pose, so one pulse says "hold still" and another says "done".
- */
+/** Moves the countdown or the capture on by one tick. */
 export function advanceCapture(
   before: RunningCapture,
-  second: SensedSecond,
-): { capture: Capture; pulse: boolean } {
+  tick: SensedTick,
+): Capture {
   const countedTo = before.began + before.elapsedSec * 1000;
-  const elapsedSec = before.elapsedSec + secondsDue(countedTo, second.now);
+  const elapsedSec = before.elapsedSec + secondsDue(countedTo, tick.now);
   const windows =
     before.elapsedSec < COUNTDOWN_SEC
       ? []
-      : [...before.windows, ...second.windows];
-
-  if (elapsedSec >= COUNTDOWN_SEC + CAPTURE_SEC) {
-    return { capture: measurePose(windows), pulse: true };
-  }
-  // A second early, so that the motor has stopped when the capture begins.
-  const pulseSec = COUNTDOWN_SEC - 1;
-  return {
-    capture: { ...before, elapsedSec, windows },
-    pulse: before.elapsedSec < pulseSec && elapsedSec >= pulseSec,
-  };
+      : [...before.windows, ...tick.windows];
+  return elapsedSec >= COUNTDOWN_SEC + CAPTURE_SEC
+    ? measurePose(windows)
+    : { ...before, elapsedSec, windows };
 }
 
-/** Whether the capture's last tick is a second late or more. */
-export function isOverdue({ began }: RunningCapture, now: number): boolean {
-  return secondsDue(began, now) > COUNTDOWN_SEC + CAPTURE_SEC;
+/** The wearer cannot see the watch in the pose, so each step is felt. */
+export function cueBetween(before: Capture, after: Capture): Cue | null {
+  if (after.phase !== "running") {
+    return after.phase === "captured" ? "captured" : "tryAgain";
+  }
+  return isTimeToHold(after) && !isTimeToHold(before) ? "holdStill" : null;
+}
+
+/** A second early, so that the motor has stopped when the capture begins. */
+function isTimeToHold(capture: Capture): boolean {
+  return capture.phase === "running" && capture.elapsedSec >= COUNTDOWN_SEC - 1;
 }

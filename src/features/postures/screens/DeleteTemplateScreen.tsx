@@ -1,7 +1,6 @@
-import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { deleteTemplateAtom } from "../../../atoms/templateAtoms";
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { ConfirmScreen } from "../../../ui/ConfirmScreen";
 
@@ -10,7 +9,7 @@ export function DeleteTemplateScreen({
   route,
 }: ScreenProps<"DeleteTemplate">) {
   const { t } = useTranslation();
-  const deleteTemplate = useSetAtom(deleteTemplateAtom);
+  const { data } = useServices();
   const { id, number } = route.params;
 
   return (
@@ -20,7 +19,7 @@ export function DeleteTemplateScreen({
       detail={t("common.irreversible")}
       confirmLabel={t("common.delete")}
       onConfirm={() => {
-        deleteTemplate(id);
+        data.deleteTemplate(id);
         navigation.goBack();
       }}
       onCancel={navigation.goBack}

@@ -1,9 +1,8 @@
-import { hasLiveSessionAtom } from "../../../atoms/historyAtoms";
 import type { Store } from "../../../atoms/store";
 import { templatesAtom } from "../../../atoms/templateAtoms";
-import { measurePose } from "../../../core/motion/pose";
-import type { Lease, Sensing } from "../../../core/platform/sensing";
-import type { SensedSecond, Watch } from "../../../core/platform/types";
+import type { Sensing } from "../../../core/platform/sensing";
+import type { Timeouts } from "../../../core/platform/timeouts";
+import type { SensedTick, Watch } from "../../../core/platform/types";
 import {
   DEFAULT_TUNING,
   type PostureTemplate,
@@ -13,11 +12,15 @@ import { trainingAtom } from "../atoms";
 import {
   advanceCapture,
   beginCapture,
+  type Capture,
   CAPTURE_SEC,
   COUNTDOWN_SEC,
-  isOverdue,
+  cueBetween,
 } from "../logic/capture";
 import { isNearDuplicate, isSlotFull } from "../logic/templates";
+
+/** With no tick for this long, the service has died. */
+const MAX_STALL_MS = 5000;
 
 export type TrainingService = ReturnType<typeof createTrainingService>;
 
@@ -26,59 +29,42 @@ export function createTrainingService(
   store: Store,
   { device, haptics }: Watch,
   sensing: Sensing,
+  timeouts: Timeouts,
 ) {
-  /** Held from the tap on Start until the capture ends. */
-  let lease: Lease | null = null;
+  const watchdog = timeouts.create(() =>
+    moveTo({ phase: "rejected", reason: "tooLittleData" }),
+  );
 
   /** Rejects if the sensors do not start. */
   async function start(slot: Slot) {
-    if (
-      lease ||
-      store.get(hasLiveSessionAtom) ||
-      isSlotFull(store.get(templatesAtom), slot)
-    ) {
+    if (isSlotFull(store.get(templatesAtom), slot)) {
       return;
     }
-    const starting = sensing.lease(onSecond);
-    lease = starting;
-    try {
-      await starting.run("training", COUNTDOWN_SEC + CAPTURE_SEC);
-    } catch (error) {
-      stopSensing();
-      throw error;
-    }
-    // The wearer may have gone back in between.
-    if (lease === starting) {
+    if (await sensing.take(onTick, "training", COUNTDOWN_SEC + CAPTURE_SEC)) {
       store.set(trainingAtom, { slot, capture: beginCapture(device.now()) });
+      watchdog.start(MAX_STALL_MS);
     }
   }
 
-  function onSecond(second: SensedSecond) {
+  function onTick(tick: SensedTick) {
+    const capture = store.get(trainingAtom)?.capture;
+    if (capture?.phase === "running") {
+      watchdog.start(MAX_STALL_MS);
+      moveTo(advanceCapture(capture, tick));
+    }
+  }
+
+  function moveTo(capture: Capture) {
     const training = store.get(trainingAtom);
-    if (training?.capture.phase !== "running") {
+    if (!training) {
       return;
     }
-    const { capture, pulse } = advanceCapture(training.capture, second);
     store.set(trainingAtom, { ...training, capture });
-    if (pulse) {
-      haptics.pulse();
+    const cue = cueBetween(training.capture, capture);
+    if (cue) {
+      haptics.pulse(cue);
     }
     if (capture.phase !== "running") {
-      stopSensing();
-    }
-  }
-
-  /** No tick comes to end a capture whose service died. */
-  function endIfStale() {
-    const training = store.get(trainingAtom);
-    if (
-      training?.capture.phase === "running" &&
-      isOverdue(training.capture, device.now())
-    ) {
-      store.set(trainingAtom, {
-        ...training,
-        capture: measurePose(training.capture.windows),
-      });
       stopSensing();
     }
   }
@@ -111,9 +97,9 @@ export function createTrainingService(
   }
 
   function stopSensing() {
-    lease?.release();
-    lease = null;
+    watchdog.cancel();
+    sensing.release(onTick);
   }
 
-  return { start, endIfStale, save, discard };
+  return { start, save, discard };
 }

@@ -1,16 +1,16 @@
-import { useState } from "react";
+import { useSetAtom } from "jotai";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Answer } from "../../../models/ReminderEvent";
 import { Button } from "../../../ui/Button";
 import { ButtonRow } from "../../../ui/ButtonRow";
-import { DOUBLE_TAP_MS } from "../../../ui/DoubleTapGuard";
 import { FixedScreen } from "../../../ui/FixedScreen";
 import { Icon } from "../../../ui/Icon";
+import { guardTapsAtom } from "../../../ui/tapGuard";
 import { Text } from "../../../ui/Text";
 import { colors } from "../../../ui/theme";
-import { useTimeout } from "../../../ui/useTimeout";
 
 interface Props {
   onAnswer: (answer: Answer) => void;
@@ -20,8 +20,8 @@ export function ReminderOverlay({ onAnswer }: Props) {
   const { t } = useTranslation();
 
   // A tap that lands as the overlay appears was meant for the screen beneath.
-  const [isNew, setNew] = useState(true);
-  useTimeout(() => setNew(false), isNew ? DOUBLE_TAP_MS : null);
+  const guardTaps = useSetAtom(guardTapsAtom);
+  useEffect(guardTaps, [guardTaps]);
 
   const giving = (answer: Answer) => ({
     label: t(`reminder.answers.${answer}`),
@@ -39,11 +39,7 @@ export function ReminderOverlay({ onAnswer }: Props) {
   );
 
   return (
-    <View
-      collapsable={false}
-      aria-live="assertive"
-      style={[styles.overlay, isNew && styles.swallowsTaps]}
-    >
+    <View collapsable={false} aria-live="assertive" style={styles.overlay}>
       <FixedScreen actions={buttons}>
         <Icon name="vibrate" color="tertiary" size={18} />
         <Text
@@ -66,6 +62,5 @@ const styles = StyleSheet.create({
     inset: 0,
     backgroundColor: colors.background,
   },
-  swallowsTaps: { pointerEvents: "box-only" },
   text: { maxWidth: "84%" },
 });

@@ -1,4 +1,4 @@
-import type { SensedSecond } from "../../../core/platform/types";
+import type { SensedTick } from "../../../core/platform/types";
 import { secondsDue } from "../../../core/secondsDue";
 import type { PostureTemplate } from "../../../models/PostureTemplate";
 import { isLive } from "../../../models/Session";
@@ -18,7 +18,7 @@ interface Step {
 /** Moves a session on by one tick, which came at the wall time `at`. */
 export function applyTick(
   before: LiveSession,
-  { now, worn, windows }: SensedSecond,
+  { now, worn, windows }: SensedTick,
   templates: PostureTemplate[],
   at: string,
 ): Step {

@@ -3,14 +3,20 @@ import { totalOf } from "../../../models/sessionStats";
 
 /** It divides a round, so the end of each round is saved too. */
 const SAVE_EVERY_SEC = 15;
+const SAVE_EVERY_MATCHED_SEC = 5;
 
-/** Whether a step is worth a write to the watch's flash. */
-export function isCheckpoint(before: Session, after: Session): boolean {
-  const period = (session: Session) =>
-    Math.floor(totalOf(session, "elapsedSec") / SAVE_EVERY_SEC);
+/** Whether a session is far enough past its checkpoint to be worth a write to flash. */
+export function isCheckpointDue(
+  checkpoint: Session,
+  session: Session,
+): boolean {
+  const period = (of: Session) =>
+    Math.floor(totalOf(of, "elapsedSec") / SAVE_EVERY_SEC);
+  const gained = (stat: "matchedSec" | "reminders") =>
+    totalOf(session, stat) - totalOf(checkpoint, stat);
   return (
-    after.state !== before.state ||
-    totalOf(after, "reminders") !== totalOf(before, "reminders") ||
-    period(after) !== period(before)
+    period(session) > period(checkpoint) ||
+    gained("reminders") > 0 ||
+    gained("matchedSec") >= SAVE_EVERY_MATCHED_SEC
   );
 }

@@ -1,8 +1,11 @@
-import type { PastSession, Session } from "../../../models/Session";
+import {
+  MAX_PAUSE_SEC,
+  type PastSession,
+  type Session,
+} from "../../../models/Session";
 import { closeRecord, type LiveSession } from "./liveSession";
 
 const MAX_STALL_MS = 30_000;
-const MAX_PAUSE_MS = 3_600_000;
 
 /** Closes a session that stalled, or stood paused, for too long. */
 export function closeIfStale(
@@ -22,9 +25,18 @@ export function closeOrphan(record: Session, wallTimeMs: number): PastSession {
   return closeRecord(record, staleState(record, idleMs) ?? "interrupted");
 }
 
-function staleState({ state }: Session, idleMs: number) {
-  if (state === "paused") {
-    return idleMs > MAX_PAUSE_MS ? "ended_early" : null;
+/** How long until a session is stale, if no tick or command comes first. */
+export function msUntilStale(live: LiveSession, now: number): number {
+  return live.lastActive + longestIdleMs(live.record) + 1 - now;
+}
+
+function longestIdleMs({ state }: Session): number {
+  return state === "paused" ? MAX_PAUSE_SEC * 1000 : MAX_STALL_MS;
+}
+
+function staleState(record: Session, idleMs: number) {
+  if (idleMs <= longestIdleMs(record)) {
+    return null;
   }
-  return idleMs > MAX_STALL_MS ? "interrupted" : null;
+  return record.state === "paused" ? "ended_early" : "interrupted";
 }

@@ -1,70 +1,51 @@
 import type { i18n as Translator } from "i18next";
 
-import type { Tick, Watch } from "../../../core/platform/types";
+import type { Timeouts } from "../../../core/platform/timeouts";
+import type { Watch } from "../../../core/platform/types";
+import { REMINDER_LIFETIME_MS } from "../../../models/ReminderEvent";
 import { type AlertStyle, styleInEffect } from "../../../models/Settings";
-import type { WaitingReminder } from "../atoms";
-import { planAlert } from "../logic/alertPlan";
+import { type AlertPlan, planAlert } from "../logic/alertPlan";
 
-const SHOW_TIMEOUT_SEC = 2;
+const SHOW_LIMIT_MS = 2000;
 
 export type Alerter = ReturnType<typeof createAlerter>;
 
 /** Makes a reminder felt: never silently, and never twice. */
 export function createAlerter(
-  { notifier, haptics, ticker }: Watch,
+  { notifier, haptics }: Watch,
   { t }: Translator,
+  timeouts: Timeouts,
 ) {
-  async function notify(
-    { id, expires }: WaitingReminder,
-    now: number,
-    vibrate: boolean,
-  ) {
-    await notifier.show(t("appName"), t("reminder.text"), {
+  let delivering = Promise.resolve();
+
+  /** Resolves to whether the notification was shown in time. */
+  function notify(id: string, vibrate: boolean) {
+    const showing = notifier.show(t("appName"), t("reminder.text"), {
       id,
       labels: t("reminder.answers", { returnObjects: true }),
       vibrate,
       channelName: vibrate
         ? t("reminder.vibratingChannel")
         : t("reminder.quietChannel"),
-      lifetimeMs: expires - now,
+      lifetimeMs: REMINDER_LIFETIME_MS,
     });
+    return timeouts.limit(showing, SHOW_LIMIT_MS).then(
+      () => true,
+      () => false,
+    );
   }
 
-  /** Ticks keep the time, because JS timers stop with the screen off. */
-  function succeedsInTime(showing: Promise<void>, since: number) {
-    return new Promise<boolean>((resolve) => {
-      const stopTiming = ticker.onTick(({ now }) => {
-        if (Math.round((now - since) / 1000) >= SHOW_TIMEOUT_SEC) {
-          finish(false);
-        }
-      });
-      function finish(succeeded: boolean) {
-        stopTiming();
-        resolve(succeeded);
-      }
-      showing.then(
-        () => finish(true),
-        () => finish(false),
-      );
-    });
-  }
-
-  async function deliver(
-    reminder: WaitingReminder,
-    chosen: AlertStyle,
-    { now, inFront }: Tick,
-  ) {
-    const canNotify = notifier.permission() === "granted";
-    switch (planAlert(styleInEffect(chosen, canNotify), inFront)) {
+  async function carryOut(plan: AlertPlan, id: string) {
+    switch (plan) {
       case "pulse":
         haptics.pulse();
         break;
       case "pulseAndQuietNotification":
         haptics.pulse();
-        await succeedsInTime(notify(reminder, now, false), now);
+        await notify(id, false);
         break;
       case "vibratingNotification":
-        if (!(await succeedsInTime(notify(reminder, now, true), now))) {
+        if (!(await notify(id, true))) {
           // Native calls run in order, so this silences a late notification as it lands.
           notifier.cancel();
           haptics.pulse();
@@ -73,5 +54,10 @@ export function createAlerter(
     }
   }
 
-  return { deliver };
+  function deliver(reminderId: string, chosen: AlertStyle, inFront: boolean) {
+    const style = styleInEffect(chosen, notifier.permission() === "granted");
+    delivering = carryOut(planAlert(style, inFront), reminderId);
+  }
+
+  return { deliver, settled: () => delivering };
 }

@@ -2,13 +2,16 @@ import { giveFeedbackAtom } from "../../../atoms/feedbackAtoms";
 import { eventsAtom } from "../../../atoms/historyAtoms";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import type { Store } from "../../../atoms/store";
+import type { Timeouts } from "../../../core/platform/timeouts";
 import type { Tick, Watch } from "../../../core/platform/types";
 import { withEvent } from "../../../core/storage/retention";
-import type { Answer, ReminderEvent } from "../../../models/ReminderEvent";
+import {
+  type Answer,
+  REMINDER_LIFETIME_MS,
+  type ReminderEvent,
+} from "../../../models/ReminderEvent";
 import { lastAnsweredAtom, waitingReminderAtom } from "../atoms";
 import type { Alerter } from "./alerter";
-
-const REMINDER_LIFETIME_MS = 5 * 60_000;
 
 export type ReminderService = ReturnType<typeof createReminderService>;
 
@@ -17,24 +20,23 @@ export function createReminderService(
   store: Store,
   { notifier, device }: Watch,
   alerter: Alerter,
+  timeouts: Timeouts,
 ) {
-  let delivering = Promise.resolve();
+  const expiry = timeouts.create(withdraw);
 
   function raise(cause: Omit<ReminderEvent, "id" | "feedback">, tick: Tick) {
     if (store.get(waitingReminderAtom)) {
       withdraw();
     }
-    const id = device.randomUuid();
-    const reminder = { id, expires: tick.now + REMINDER_LIFETIME_MS };
-    delivering = alerter.deliver(
-      reminder,
-      store.get(settingsAtom).alertStyle,
-      tick,
-    );
-    store.set(eventsAtom, (events) =>
-      withEvent(events, { id, ...cause, feedback: "none" }),
-    );
-    store.set(waitingReminderAtom, reminder);
+    const event: ReminderEvent = {
+      id: device.randomUuid(),
+      ...cause,
+      feedback: "none",
+    };
+    alerter.deliver(event.id, store.get(settingsAtom).alertStyle, tick.inFront);
+    store.set(eventsAtom, (events) => withEvent(events, event));
+    store.set(waitingReminderAtom, event);
+    expiry.start(REMINDER_LIFETIME_MS);
   }
 
   /** The overlay and the notification both call this; the first call counts. */
@@ -54,22 +56,10 @@ export function createReminderService(
   }
 
   function withdraw() {
+    expiry.cancel();
     store.set(waitingReminderAtom, null);
     notifier.cancel();
   }
 
-  function withdrawIfExpired(now: number) {
-    const waiting = store.get(waitingReminderAtom);
-    if (waiting && now >= waiting.expires) {
-      withdraw();
-    }
-  }
-
-  return {
-    raise,
-    answer,
-    withdraw,
-    withdrawIfExpired,
-    settled: () => delivering,
-  };
+  return { raise, answer, withdraw };
 }

@@ -3,23 +3,22 @@ import {
   firstCheckpointAtom,
   moveToHistoryAtom,
 } from "../../../atoms/historyAtoms";
-import type { Persistence } from "../../../atoms/persistence";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import type { Store } from "../../../atoms/store";
 import { templatesAtom } from "../../../atoms/templateAtoms";
-import type { Lease, Sensing } from "../../../core/platform/sensing";
-import type { Device, SensedSecond } from "../../../core/platform/types";
+import type { Sensing } from "../../../core/platform/sensing";
+import type { Timeouts } from "../../../core/platform/timeouts";
+import type { Device, SensedTick } from "../../../core/platform/types";
 import {
   isPast,
   type PastSession,
   ROUND_TARGET_SEC,
 } from "../../../models/Session";
 import { secondsLeft } from "../../../models/sessionStats";
-import type { AccessService } from "../../access/services/accessService";
 import { liveSessionAtom } from "../atoms";
 import { applyTick } from "../logic/applyTick";
-import { isCheckpoint } from "../logic/checkpoint";
-import { closeIfStale } from "../logic/interruption";
+import { isCheckpointDue } from "../logic/checkpoint";
+import { closeIfStale, closeOrphan, msUntilStale } from "../logic/interruption";
 import {
   beginSession,
   endEarly,
@@ -33,9 +32,8 @@ interface Dependencies {
   store: Store;
   device: Device;
   sensing: Sensing;
-  access: AccessService;
   reminders: ReminderService;
-  persistence: Persistence;
+  timeouts: Timeouts;
 }
 
 export type SessionService = ReturnType<typeof createSessionService>;
@@ -48,13 +46,11 @@ export function createSessionService({
   store,
   device,
   sensing,
-  access,
   reminders,
-  persistence,
+  timeouts,
 }: Dependencies) {
-  /** Held from the tap on Start until the session is over. */
-  let lease: Lease | null = null;
-
+  // No tick comes to end a session that is paused, or whose service died.
+  const watchdog = timeouts.create(endIfStale);
   const current = () => store.get(liveSessionAtom);
   const thisMoment = () => ({
     now: device.now(),
@@ -63,50 +59,43 @@ export function createSessionService({
 
   /** Rejects, and records no session, if the sensors do not start. */
   async function start() {
-    if (lease || store.get(templatesAtom).length === 0) {
+    if (store.get(templatesAtom).length === 0) {
       return;
     }
-    const starting = sensing.lease(onSecond);
-    lease = starting;
     const settings = store.get(settingsAtom);
-    try {
-      await access.ask("notifications");
-      await starting.run("running", settings.rounds * ROUND_TARGET_SEC);
-    } catch (error) {
-      discard();
-      throw error;
-    }
-    // Delete all data may have come in between.
-    if (lease === starting) {
+    if (
+      await sensing.take(onTick, "running", settings.rounds * ROUND_TARGET_SEC)
+    ) {
       const live = beginSession(device.randomUuid(), settings, thisMoment());
       store.set(liveSessionAtom, live);
       store.set(firstCheckpointAtom, live.record);
+      watchOver(live);
     }
   }
 
-  function onSecond(second: SensedSecond) {
+  function onTick(tick: SensedTick) {
     const before = current();
-    if (!before) {
+    const checkpoint = store.get(checkpointAtom);
+    if (!before || !checkpoint) {
       return;
     }
     const at = new Date().toISOString();
     const { live, remindOf } = applyTick(
       before,
-      second,
+      tick,
       store.get(templatesAtom),
       at,
     );
     if (remindOf) {
       reminders.raise(
         { sessionId: live.record.id, templateId: remindOf.id, at },
-        second,
+        tick,
       );
     }
-    reminders.withdrawIfExpired(second.now);
     if (isPast(live.record)) {
       finish(live.record);
-    } else if (isCheckpoint(before.record, live.record)) {
-      checkpoint(live);
+    } else if (isCheckpointDue(checkpoint, live.record)) {
+      save(live);
     } else {
       store.set(liveSessionAtom, live);
     }
@@ -116,8 +105,8 @@ export function createSessionService({
     endIfStale();
     const live = current();
     if (live?.record.state === "running") {
-      checkpoint(pauseSession(live, thisMoment()));
-      pauseWhenSettled();
+      save(pauseSession(live, thisMoment()));
+      sensing.pause(onTick);
     }
   }
 
@@ -128,9 +117,9 @@ export function createSessionService({
     if (live?.record.state !== "paused") {
       return;
     }
-    checkpoint(resumeSession(live, thisMoment()));
+    save(resumeSession(live, thisMoment()));
     try {
-      await lease?.run("running", secondsLeft(live.record));
+      await sensing.resume(onTick, secondsLeft(live.record));
     } catch (error) {
       pause();
       throw error;
@@ -145,50 +134,44 @@ export function createSessionService({
     }
   }
 
-  /** No tick comes to end a session that is paused, or whose service died. */
   function endIfStale() {
     const live = current();
     const closed = live && closeIfStale(live, device.now());
     if (closed) {
       finish(closed);
+    } else if (live) {
+      watchOver(live);
     }
   }
 
-  /** Stops at once and saves nothing. */
-  function discard() {
-    store.set(liveSessionAtom, null);
-    lease?.release();
-    lease = null;
+  /** A checkpoint that is read from storage belongs to a process that died. */
+  function endOrphan() {
+    const orphan = store.get(checkpointAtom);
+    if (orphan) {
+      finish(closeOrphan(orphan, Date.now()));
+    }
   }
 
-  function checkpoint(live: LiveSession) {
+  function save(live: LiveSession) {
     store.set(liveSessionAtom, live);
     store.set(checkpointAtom, live.record);
+    watchOver(live);
+  }
+
+  function watchOver(live: LiveSession) {
+    watchdog.start(msUntilStale(live, device.now()));
   }
 
   function finish(record: PastSession) {
-    store.set(liveSessionAtom, null);
     store.set(moveToHistoryAtom, record);
-    releaseWhenSettled();
+    discard();
   }
 
-  // Without its wake lock the watch may sleep halfway through an alert or a write.
-  const settled = () =>
-    Promise.all([reminders.settled(), persistence.settled()]);
-
-  async function releaseWhenSettled() {
-    const ending = lease;
-    lease = null;
-    await settled();
-    ending?.release();
+  function discard() {
+    store.set(liveSessionAtom, null);
+    watchdog.cancel();
+    sensing.release(onTick);
   }
 
-  async function pauseWhenSettled() {
-    await settled();
-    if (current()?.record.state === "paused") {
-      lease?.pause();
-    }
-  }
-
-  return { start, pause, resume, end, endIfStale, discard };
+  return { start, pause, resume, end, endOrphan, discard };
 }

@@ -1,13 +1,12 @@
-import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { resetModelAtom } from "../../../atoms/feedbackAtoms";
+import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
 import { ConfirmScreen } from "../../../ui/ConfirmScreen";
 
 export function ResetModelScreen({ navigation }: ScreenProps<"ResetModel">) {
   const { t } = useTranslation();
-  const resetModel = useSetAtom(resetModelAtom);
+  const { data } = useServices();
   return (
     <ConfirmScreen
       icon="reset"
@@ -15,7 +14,7 @@ export function ResetModelScreen({ navigation }: ScreenProps<"ResetModel">) {
       detail={t("settings.resetDetail")}
       confirmLabel={t("settings.resetConfirm")}
       onConfirm={() => {
-        resetModel();
+        data.resetModel();
         navigation.goBack();
       }}
       onCancel={navigation.goBack}
