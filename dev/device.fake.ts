@@ -7,6 +7,7 @@ export class FakeDevice implements Device {
   private events = createNanoEvents();
   clockMs = 1_000_000;
   inFront = true;
+  dimmed = false;
   worn = true;
   round = true;
   language = "en";
@@ -31,12 +32,19 @@ export class FakeDevice implements Device {
 
   leaveApp() {
     this.inFront = false;
+    this.dimmed = false;
     this.events.emit("leave");
   }
 
   returnToApp() {
     this.inFront = true;
+    this.dimmed = false;
     this.events.emit("return");
+  }
+
+  dimScreen() {
+    this.inFront = false;
+    this.dimmed = true;
   }
 
   pressBack() {

@@ -21,8 +21,6 @@ export async function startHeadless(stored: Record<string, string> = {}) {
     fakes.device.clockMs += 1000;
     monitor.emitSecond({
       now: fakes.device.now(),
-      worn: true,
-      inFront: false,
       samples,
     });
     await promisesSettled();

@@ -19,6 +19,13 @@ export function packSamples(samples: Sample[]): number[] {
   ]);
 }
 
+const WORN_IN_THE_DARK = {
+  onBody: true,
+  charging: false,
+  resumed: false,
+  interactive: false,
+};
+
 /** Stands in for the Kotlin module, beneath the app's real sensor adapter. */
 export class FakeMonitorModule implements Spec {
   private events = createNanoEvents();
@@ -44,9 +51,9 @@ export class FakeMonitorModule implements Spec {
   onSecond = (listener: (second: NativeSecond) => void) =>
     ({ remove: this.events.on("second", listener) }) as EventSubscription;
 
-  emitSecond(second: NativeSecond) {
+  emitSecond(second: Partial<NativeSecond>) {
     if (this.isSampling) {
-      this.events.emit("second", second);
+      this.events.emit("second", { ...WORN_IN_THE_DARK, ...second });
     }
   }
 }

@@ -139,6 +139,10 @@ function makeSession(
     startMs + ((matched.length - 1) * ROUND_TARGET_SEC + lastRoundSec) * 1000,
   ).toISOString();
   return {
+    offWristSec: 0,
+    silentSec: 0,
+    restedSec: 0,
+    pausedTooLong: false,
     ...night,
     id: crypto.randomUUID(),
     startedAt: new Date(startMs).toISOString(),
@@ -166,6 +170,7 @@ function makeEvents(
     templateId: cycle(templates, index).id,
     at: session.startedAt,
     feedback: cycle(FEEDBACK, index),
+    answered: cycle(FEEDBACK, index) !== "none",
   }));
 }
 

@@ -23,9 +23,9 @@ export class FakeWatch implements Watch {
     this.device.clockMs += 1000;
     this.ticker.passSecond();
     if (this.ticker.state === "ticking") {
-      const { clockMs: now, worn, inFront } = this.device;
+      const { clockMs: now, worn, inFront, dimmed } = this.device;
       this.motion.emitSecond(now);
-      this.ticker.emit({ now, worn, inFront });
+      this.ticker.emit({ now, worn, inFront, dimmed });
     }
   }
 }

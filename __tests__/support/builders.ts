@@ -58,6 +58,10 @@ export const makeSession = (overrides = {}) => ({
   thresholdSec: 30,
   state: "completed",
   rounds: [makeRound()],
+  offWristSec: 0,
+  silentSec: 0,
+  restedSec: 0,
+  pausedTooLong: false,
   summarySeen: true,
   ...overrides,
 });
@@ -68,5 +72,6 @@ export const makeEvent = (overrides = {}) => ({
   templateId: "template-1",
   at: NOON,
   feedback: "none",
+  answered: false,
   ...overrides,
 });

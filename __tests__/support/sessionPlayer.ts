@@ -1,12 +1,13 @@
 import { applyTick } from "../../src/features/session/logic/applyTick";
 import {
-  beginSession,
   pauseSession,
   resumeSession,
-} from "../../src/features/session/logic/liveSession";
+} from "../../src/features/session/logic/commands";
+import { beginSession } from "../../src/features/session/logic/liveSession";
+import { statusOf } from "../../src/features/session/logic/status";
 import { totalOf } from "../../src/models/sessionStats";
 import { DEFAULT_SETTINGS } from "../../src/models/Settings";
-import { makeTemplate, makeWindow, NOON, tilted } from "./builders";
+import { makeTemplate, makeWindow, NOON, tilted, times } from "./builders";
 
 /** A and B are the trained poses of two slots that lie far apart. */
 export const A = makeWindow({ gravity: tilted(0) });
@@ -25,6 +26,16 @@ export const momentAt = (now) => ({
   at: new Date(Date.parse(NOON) + now).toISOString(),
 });
 
+export const leaning = (angle) => makeWindow({ gravity: tilted(angle) });
+
+function secondOf(sensed, endMs) {
+  const windows = Array.isArray(sensed) ? sensed : times(10, sensed);
+  return windows.map((window, index) => ({
+    ...window,
+    t: endMs - (windows.length - index - 1) * 100,
+  }));
+}
+
 /** Steps the pure session rules, with a 10 s threshold unless told otherwise. */
 export function sessionPlayer({ templates = A_AND_B, ...settings } = {}) {
   const plan = { ...DEFAULT_SETTINGS, thresholdSec: 10, ...settings };
@@ -35,23 +46,39 @@ export function sessionPlayer({ templates = A_AND_B, ...settings } = {}) {
     remindedOf: [],
     total: (stat) => totalOf(player.live.record, stat),
 
-    tick(sensed, { afterMs = 1000, worn = true } = {}) {
+    status: () => statusOf(player.live),
+
+    /** A tick that brings one second for each window or list of ten given. */
+    burst(seconds, { afterMs = 1000, worn = true, inFront = true } = {}) {
       player.now += afterMs;
       const { now, at } = momentAt(player.now);
-      const second = { now, worn, inFront: true, windows: [sensed].flat() };
-      const { live, remindOf } = applyTick(player.live, second, templates, at);
+      const windows = seconds.flatMap((sensed, index) =>
+        secondOf(sensed, now - (seconds.length - index - 1) * 1000),
+      );
+      const { live, remindOf } = applyTick(
+        player.live,
+        { now, worn, inFront, windows },
+        { ...plan, templates, at },
+      );
       player.live = live;
-      if (remindOf) {
+      for (const { template } of remindOf) {
         player.remindersAt.push(player.total("elapsedSec"));
-        player.remindedOf.push(remindOf.id);
+        player.remindedOf.push(template.id);
       }
       return player;
     },
+
+    tick: (sensed, options = {}) => player.burst([sensed], options),
 
     play(seconds, sensed, options = {}) {
       for (let second = 0; second < seconds; second++) {
         player.tick(sensed, options);
       }
+      return player;
+    },
+
+    hush(angle) {
+      player.live = { ...player.live, hushed: [tilted(angle)] };
       return player;
     },
 

@@ -1,4 +1,8 @@
-import { checkpointAtom, pastSessionsAtom } from "../../src/atoms/historyAtoms";
+import {
+  eventsAtom,
+  hasLiveSessionAtom,
+  pastSessionsAtom,
+} from "../../src/atoms/historyAtoms";
 import { changeSettingsAtom } from "../../src/atoms/settingsAtoms";
 import { templatesAtom } from "../../src/atoms/templateAtoms";
 import { trainingAtom } from "../../src/features/postures/atoms";
@@ -6,12 +10,18 @@ import {
   CAPTURE_SEC,
   COUNTDOWN_SEC,
 } from "../../src/features/postures/logic/capture";
-import { waitingReminderAtom } from "../../src/features/session/atoms";
-import type { Verdict } from "../../src/models/ReminderEvent";
+import { liveSessionAtom } from "../../src/features/session/atoms";
+import {
+  offeredPose,
+  templateToReplace,
+} from "../../src/features/session/logic/missedPose";
+import type { Answer } from "../../src/models/ReminderEvent";
 import { totalOf } from "../../src/models/sessionStats";
 import type { Settings } from "../../src/models/Settings";
 import type { Slot } from "../../src/models/Slot";
+import { inBursts } from "../bursts";
 import { type HeadlessApp, startHeadless } from "../headless";
+import { packSamples } from "../monitorModule.fake";
 import { readRecording } from "./recording";
 
 export interface PoseFile {
@@ -19,13 +29,23 @@ export interface PoseFile {
   path: string;
 }
 
+interface Options {
+  poses: PoseFile[];
+  settings: Partial<Settings>;
+  answer: Answer | "none";
+  batchSec: number;
+  /** The slot that offered poses are added to. */
+  missed?: Slot;
+}
+
+/** When the imagined wearer notices that a buzz is missing. */
+const ADD_AFTER_SEC = 60;
+
 export async function play(
   sessionPath: string,
-  poses: PoseFile[],
-  settings: Partial<Settings>,
-  verdict?: Verdict,
+  { poses, settings, answer, batchSec, missed }: Options,
 ) {
-  const recording = readRecording(sessionPath);
+  const recording = await readRecording(sessionPath);
   const app = await startHeadless();
   const { store } = app;
   store.set(changeSettingsAtom, settings);
@@ -34,41 +54,62 @@ export async function play(
   }
 
   await app.session.start();
-  const saved = () =>
-    store.get(checkpointAtom) ?? store.get(pastSessionsAtom)[0]!;
+  const deliver = inBursts(batchSec, recording.firstMs);
   const reminders: number[] = [];
   for (
-    let second = 0;
-    second < recording.seconds && app.monitor.isSampling;
+    let second = 1;
+    second <= recording.seconds && store.get(hasLiveSessionAtom);
     second++
   ) {
-    await app.playSecond(recording.samplesIn(second));
-    const reminder = store.get(waitingReminderAtom);
-    if (reminder) {
-      reminders.push(totalOf(saved(), "elapsedSec"));
-      app.reminders.answer(reminder.id, verdict ?? "dismiss");
+    await app.playSecond(
+      packSamples(deliver(recording.samplesIn(second - 1), second)),
+    );
+    for (const { id } of store.get(eventsAtom).slice(reminders.length)) {
+      reminders.push(second);
+      if (answer !== "none") {
+        app.reminders.answer(id, answer);
+      }
+    }
+    if (missed) {
+      takeOffer(app, missed);
     }
   }
   app.session.end();
 
+  const session = store.get(pastSessionsAtom)[0]!;
   return {
-    state: saved().state,
-    elapsedSec: totalOf(saved(), "elapsedSec"),
-    matchedSec: totalOf(saved(), "matchedSec"),
+    state: session.state,
+    elapsedSec: totalOf(session, "elapsedSec"),
+    matchedSec: totalOf(session, "matchedSec"),
+    silentSec: session.silentSec,
+    restedSec: session.restedSec,
     reminders,
-    rounds: saved().rounds,
+    rounds: session.rounds,
     thresholds: store
       .get(templatesAtom)
       .map(({ matchThreshold }) => matchThreshold),
   };
 }
 
+function takeOffer({ store, learning }: HeadlessApp, slot: Slot) {
+  const missed = store.get(liveSessionAtom)?.missed;
+  const pose = missed?.offer?.heldSec === ADD_AFTER_SEC && offeredPose(missed);
+  if (pose) {
+    const replaced = templateToReplace(
+      slot,
+      store.get(templatesAtom),
+      store.get(eventsAtom),
+    );
+    learning.addMissedPose(slot, pose, replaced?.id);
+  }
+}
+
 async function train(app: HeadlessApp, { slot, path }: PoseFile) {
-  const recording = readRecording(path);
+  const recording = await readRecording(path);
   await app.training.start(slot);
   // The file begins in the countdown's last second, which fills the first window.
   for (let second = 1 - COUNTDOWN_SEC; second <= CAPTURE_SEC; second++) {
-    await app.playSecond(recording.samplesIn(second));
+    await app.playSecond(packSamples(recording.samplesIn(second)));
   }
   const capture = app.store.get(trainingAtom)?.capture;
   if (capture?.phase === "rejected") {

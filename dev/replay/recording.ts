@@ -1,11 +1,20 @@
-import { readFileSync } from "node:fs";
+import { createReadStream, statSync } from "node:fs";
+import { pipeline } from "node:stream/promises";
 
-import { parse } from "csv-parse/sync";
+import { type CsvError, parse } from "csv-parse";
 
-import { packSamples } from "../monitorModule.fake";
+import {
+  MIN_SAMPLES_PER_WINDOW,
+  type Sample,
+} from "../../src/core/motion/slices";
+
+/** An hour at 200 Hz is about 36 MB, or 100 MB with every digit of a double. */
+const MAX_MEGABYTES = 128;
 
 /** Any more is a wild timestamp, not a late sample. */
 const MAX_FALL_BACK_SEC = 30;
+
+const COLUMNS = ["t_s", "ax", "ay", "az", "gx", "gy", "gz"];
 
 type Row = Record<string, string | undefined>;
 
@@ -13,65 +22,109 @@ type Row = Record<string, string | undefined>;
 export interface Recording {
   /** The file's whole seconds. A last part of one ends in no tick. */
   seconds: number;
-  samplesIn(second: number): number[];
+  /** The first row's time. */
+  firstMs: number;
+  samplesIn(second: number): Sample[];
 }
 
-export function readRecording(path: string): Recording {
-  const rows = readRows(path);
-  const firstMs = rows[0]?.t;
-  if (firstMs === undefined) {
-    throw new Error(`${path}: it has no rows`);
-  }
-
-  const batches = new Map<number, number[]>();
-  let second = 0;
-  for (const [index, { t, samples }] of rows.entries()) {
-    const rowSecond = Math.floor((t - firstMs) / 1000);
-    if (second - rowSecond > MAX_FALL_BACK_SEC) {
+export async function readRecording(path: string): Promise<Recording> {
+  try {
+    if (statSync(path).size > MAX_MEGABYTES * 1e6) {
       throw new Error(
-        `${path}: row ${index + 1}: t_s falls back by ${second - rowSecond} s`,
+        `it is over ${MAX_MEGABYTES} MB; cut it to the hour that a session can last`,
       );
     }
-    // A row whose time runs backwards still arrives after the one before it.
-    second = Math.max(second, rowSecond);
-    batches.set(second, [...(batches.get(second) ?? []), ...samples]);
-  }
-  return { seconds: second, samplesIn: (index) => batches.get(index) ?? [] };
-}
-
-function readRows(path: string) {
-  try {
-    return parse<Row>(readFileSync(path), {
+    const rows = parse({
       bom: true,
-      columns: true,
+      columns: (header: string[]) => header.map((name) => name.toLowerCase()),
+      delimiter: [",", ";", "\t"],
       record_delimiter: ["\r\n", "\n", "\r"],
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
       trim: true,
-    }).map(toSamples);
+    });
+    const [recording] = await Promise.all([
+      collect(rows),
+      pipeline(createReadStream(path), rows),
+    ]);
+    return recording;
   } catch (error) {
-    throw new Error(`${path}: ${(error as Error).message}`);
+    const { message, code } = error as CsvError;
+    const hint =
+      code === "CSV_RECORD_INCONSISTENT_COLUMNS"
+        ? "; the header must come first, and decimals need a point, not a comma"
+        : "";
+    throw new Error(`${path}: ${message}${hint}`);
   }
 }
 
-function toSamples(row: Row, index: number) {
-  function read(column: string): number {
-    const text = row[column];
-    if (text === undefined) {
+async function collect(rows: AsyncIterable<Row>): Promise<Recording> {
+  // Plain numbers take a fraction of the memory that samples would.
+  const batches = new Map<number, number[]>();
+  let firstMs: number | undefined;
+  let second = 0;
+  let rowNumber = 0;
+
+  for await (const row of rows) {
+    rowNumber += 1;
+    const [seconds, ...axes] = COLUMNS.map((column) =>
+      numberIn(row, column, rowNumber),
+    );
+    const t = Math.round(seconds! * 1000);
+    firstMs ??= t;
+    const rowSecond = Math.floor((t - firstMs) / 1000);
+    if (second - rowSecond > MAX_FALL_BACK_SEC) {
       throw new Error(
-        `no ${column} column; the header must be t_s,ax,ay,az,gx,gy,gz`,
+        `row ${rowNumber}: t_s falls back by ${second - rowSecond} s`,
       );
     }
-    if (text === "" || !Number.isFinite(Number(text))) {
-      throw new Error(`row ${index + 1}: ${column} is "${text}", not a number`);
-    }
-    return Number(text);
+    // A row whose time runs backwards still arrives after the one before it.
+    second = Math.max(second, rowSecond);
+    const batch = batches.get(second) ?? [];
+    batch.push(t, ...axes);
+    batches.set(second, batch);
   }
 
-  const t = Math.round(read("t_s") * 1000);
-  const samples = packSamples([
-    { sensor: "accelerometer", t, x: read("ax"), y: read("ay"), z: read("az") },
-    { sensor: "gyroscope", t, x: read("gx"), y: read("gy"), z: read("gz") },
-  ]);
-  return { t, samples };
+  if (firstMs === undefined) {
+    throw new Error("it has no rows");
+  }
+  if (Math.ceil(rowNumber / batches.size) < MIN_SAMPLES_PER_WINDOW) {
+    throw new Error(
+      `it has under ${MIN_SAMPLES_PER_WINDOW} rows a second; if t_s is in milliseconds, divide it by 1000`,
+    );
+  }
+  return {
+    seconds: second,
+    firstMs,
+    samplesIn: (index) => toSamples(batches.get(index) ?? []),
+  };
+}
+
+function numberIn(row: Row, column: string, rowNumber: number): number {
+  const text = row[column];
+  if (text === undefined) {
+    throw new Error(`no ${column} column; the header must be ${COLUMNS}`);
+  }
+  const value = Number(text);
+  if (text === "" || !Number.isFinite(value)) {
+    throw new Error(`row ${rowNumber}: ${column} is "${text}", not a number`);
+  }
+  return value;
+}
+
+function toSamples(batch: number[]): Sample[] {
+  const samples: Sample[] = [];
+  for (let row = 0; row < batch.length; row += COLUMNS.length) {
+    const reading = (from: number) => ({
+      t: batch[row]!,
+      x: batch[row + from]!,
+      y: batch[row + from + 1]!,
+      z: batch[row + from + 2]!,
+    });
+    samples.push(
+      { sensor: "accelerometer", ...reading(1) },
+      { sensor: "gyroscope", ...reading(4) },
+    );
+  }
+  return samples;
 }

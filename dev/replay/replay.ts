@@ -2,6 +2,7 @@ import { InvalidArgumentError, Option, program } from "commander";
 import * as v from "valibot";
 
 import { MAX_TEMPLATES_PER_SLOT } from "../../src/models/PostureTemplate";
+import { ANSWERS } from "../../src/models/ReminderEvent";
 import {
   DEFAULT_SETTINGS,
   ROUND_CHOICES,
@@ -11,9 +12,20 @@ import {
 import { slotKey, SLOTS } from "../../src/models/Slot";
 import { play, type PoseFile } from "./play";
 
+const slotNamed = (name?: string) =>
+  SLOTS.find((slot) => slotKey(slot) === name);
+
+function readSeconds(argument: string): number {
+  const seconds = Number(argument);
+  if (!(seconds >= 1 && seconds <= 60)) {
+    throw new InvalidArgumentError("Give 1 to 60 seconds.");
+  }
+  return seconds;
+}
+
 function addPose(argument: string, poses: PoseFile[] = []): PoseFile[] {
   const [, name, path] = /^([^=]*)=(.+)$/.exec(argument) ?? [];
-  const slot = SLOTS.find((known) => slotKey(known) === name);
+  const slot = slotNamed(name);
   if (!slot || !path) {
     throw new InvalidArgumentError("Write it like right/left=pose.csv.");
   }
@@ -50,19 +62,38 @@ program
       .default(DEFAULT_SETTINGS.rounds),
   )
   .addOption(
-    new Option("--answer <answer>", "given to every reminder").choices([
-      "accurate",
-      "false",
-    ]),
+    new Option("--answer <answer>", "given to every reminder")
+      .choices([...ANSWERS, "none"])
+      .default("dismiss"),
   )
-  .action(async (sessionPath, { pose, threshold, rounds, answer }) => {
-    const settings = v.parse(v.partial(settingsSchema), {
-      thresholdSec: Number(threshold),
-      rounds: Number(rounds),
-    });
-    console.log(
-      JSON.stringify(await play(sessionPath, pose, settings, answer)),
-    );
-  })
+  .addOption(
+    new Option(
+      "--missed <side/hand>",
+      "add each unknown pose that is held for 60 s",
+    ).choices(SLOTS.map(slotKey)),
+  )
+  .option(
+    "--batch <seconds>",
+    "deliver the session's samples in bursts",
+    readSeconds,
+    1,
+  )
+  .action(
+    async (sessionPath, { pose, threshold, rounds, answer, missed, batch }) => {
+      const settings = v.parse(v.partial(settingsSchema), {
+        thresholdSec: Number(threshold),
+        rounds: Number(rounds),
+      });
+      const result = await play(sessionPath, {
+        poses: pose,
+        settings,
+        answer,
+        batchSec: batch,
+        missed: slotNamed(missed),
+      });
+      // The app's time-outs would keep the process alive.
+      process.stdout.write(`${JSON.stringify(result)}\n`, () => process.exit());
+    },
+  )
   .parseAsync()
   .catch((error: Error) => program.error(`error: ${error.message}`));

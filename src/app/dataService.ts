@@ -3,9 +3,13 @@ import { clearHistoryAtom } from "../atoms/historyAtoms";
 import type { Persistence } from "../atoms/persistence";
 import { loadStatusAtom } from "../atoms/storageStatusAtoms";
 import type { Store } from "../atoms/store";
-import { deleteTemplateAtom } from "../atoms/templateAtoms";
+import {
+  canDeleteTemplateAtom,
+  deleteTemplateAtom,
+} from "../atoms/templateAtoms";
 import { ENTITIES } from "../core/storage/format";
 import type { TrainingService } from "../features/postures/services/trainingService";
+import type { LearningService } from "../features/session/services/learningService";
 import type { ReminderService } from "../features/session/services/reminderService";
 import type { SessionService } from "../features/session/services/sessionService";
 
@@ -14,6 +18,7 @@ interface Dependencies {
   persistence: Persistence;
   session: SessionService;
   reminders: ReminderService;
+  learning: LearningService;
   training: TrainingService;
 }
 
@@ -23,6 +28,7 @@ export function createDataService({
   persistence,
   session,
   reminders,
+  learning,
   training,
 }: Dependencies) {
   function open() {
@@ -43,12 +49,15 @@ export function createDataService({
   }
 
   function deleteTemplate(id: string) {
-    store.set(deleteTemplateAtom, id);
-    persistence.erased(["templates"]);
+    if (store.get(canDeleteTemplateAtom)) {
+      store.set(deleteTemplateAtom, id);
+      persistence.erased(["templates"]);
+    }
   }
 
   function resetModel() {
     store.set(resetModelAtom);
+    learning.forgetHushed();
     persistence.erased(["templates", "events"]);
   }
 

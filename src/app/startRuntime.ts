@@ -11,9 +11,11 @@ import type { Watch } from "../core/platform/types";
 import { createAccessService } from "../features/access/services/accessService";
 import { createTrainingService } from "../features/postures/services/trainingService";
 import { createAlerter } from "../features/session/services/alerter";
+import { createLearningService } from "../features/session/services/learningService";
 import { createReminderService } from "../features/session/services/reminderService";
 import { createSessionService } from "../features/session/services/sessionService";
 import { createDataService } from "./dataService";
+import { leaveWhenDimmed } from "./leaveWhenDimmed";
 
 export type Runtime = ReturnType<typeof startRuntime>;
 
@@ -36,7 +38,14 @@ export function startRuntime(watch: Watch) {
   );
 
   const access = createAccessService(store, watch);
-  const reminders = createReminderService(store, watch, alerter, timeouts);
+  const learning = createLearningService(store, device, timeouts);
+  const reminders = createReminderService({
+    store,
+    watch,
+    alerter,
+    learning,
+    timeouts,
+  });
   const session = createSessionService({
     store,
     device,
@@ -50,6 +59,7 @@ export function startRuntime(watch: Watch) {
     persistence,
     session,
     reminders,
+    learning,
     training,
   });
   const services = {
@@ -58,6 +68,7 @@ export function startRuntime(watch: Watch) {
     access,
     reminders,
     session,
+    learning,
     training,
     data,
   };
@@ -76,6 +87,7 @@ export function startRuntime(watch: Watch) {
   notifier.onAnswer((id, answer) =>
     data.whenReady(() => reminders.answer(id, answer)),
   );
+  leaveWhenDimmed(store, watch);
   catchUp();
   data.open();
 

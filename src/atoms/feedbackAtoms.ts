@@ -1,34 +1,30 @@
 import { atom } from "jotai";
 
 import { DEFAULT_TUNING } from "../models/PostureTemplate";
-import type { ReminderEvent, Verdict } from "../models/ReminderEvent";
+import type { Answer, ReminderEvent } from "../models/ReminderEvent";
 import { tuneTemplate } from "../models/tuning";
 import { eventsAtom } from "./historyAtoms";
 import { templatesAtom } from "./templateAtoms";
 
-/** Marks an event and tunes its template, unless it has feedback already. */
-export const giveFeedbackAtom = atom(
+/** Marks an event and tunes its template. Returns whether the threshold moved. */
+export const recordAnswerAtom = atom(
   null,
-  (get, set, eventId: string, verdict: Verdict) => {
-    const events = get(eventsAtom);
-    const target = events.find(({ id }) => id === eventId);
-    if (target?.feedback !== "none") {
-      return;
-    }
+  (get, set, event: ReminderEvent, answer: Answer) => {
+    const feedback = answer === "dismiss" ? "none" : answer;
     set(
       eventsAtom,
-      events.map((event) =>
-        event === target ? { ...event, feedback: verdict } : event,
-      ),
+      replaceById(get(eventsAtom), { ...event, feedback, answered: true }),
     );
-    set(
-      templatesAtom,
-      get(templatesAtom).map((template) =>
-        template.id === target.templateId
-          ? tuneTemplate(template, verdict)
-          : template,
-      ),
+
+    const template = get(templatesAtom).find(
+      ({ id }) => id === event.templateId,
     );
+    if (!template || answer === "dismiss") {
+      return false;
+    }
+    const tuned = tuneTemplate(template, answer);
+    set(templatesAtom, replaceById(get(templatesAtom), tuned));
+    return tuned.matchThreshold !== template.matchThreshold;
   },
 );
 
@@ -45,3 +41,7 @@ export const resetModelAtom = atom(null, (get, set) => {
     })),
   );
 });
+
+function replaceById<T extends { id: string }>(records: T[], changed: T): T[] {
+  return records.map((record) => (record.id === changed.id ? changed : record));
+}

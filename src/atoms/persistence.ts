@@ -68,7 +68,11 @@ export function createPersistence(
   }
 
   async function read<T>(entity: Entity, schema: GenericSchema<unknown, T>) {
-    return decodeRecords(await storage.getItem(ENTITY_KEYS[entity]), schema);
+    return decodeRecords(
+      entity,
+      await storage.getItem(ENTITY_KEYS[entity]),
+      schema,
+    );
   }
 
   /** Reads all keys or none, and sets the load status. */

@@ -1,6 +1,7 @@
 import { atom, useStore } from "jotai";
 
 import type { Device, Haptics } from "../core/platform/types";
+import type { Pose } from "../models/PostureTemplate";
 import type { Answer } from "../models/ReminderEvent";
 import type { Slot } from "../models/Slot";
 import type { AccessKind } from "./accessAtoms";
@@ -21,6 +22,9 @@ export interface Services {
   reminders: {
     answer(id: string, given: Answer): void;
     withdraw(): void;
+  };
+  learning: {
+    addMissedPose(slot: Slot, pose: Pose, replacedId?: string): void;
   };
   training: {
     start(slot: Slot): Promise<void>;

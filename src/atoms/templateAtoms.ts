@@ -1,6 +1,7 @@
 import { atom } from "jotai";
 
 import type { PostureTemplate } from "../models/PostureTemplate";
+import { hasLiveSessionAtom } from "./historyAtoms";
 
 /** Oldest first. */
 export const templatesAtom = atom<PostureTemplate[]>([]);
@@ -11,3 +12,8 @@ export const deleteTemplateAtom = atom(null, (get, set, templateId: string) => {
     get(templatesAtom).filter(({ id }) => id !== templateId),
   );
 });
+
+/** A session must keep something to match. */
+export const canDeleteTemplateAtom = atom(
+  (get) => !get(hasLiveSessionAtom) || get(templatesAtom).length > 1,
+);

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { countField, idField, numberField, timeField } from "./fields";
-import { slotSchema } from "./Slot";
+import { inSlot, type Slot, slotSchema } from "./Slot";
 
 export const MIN_MATCH_THRESHOLD = 0.85;
 export const MAX_MATCH_THRESHOLD = 0.98;
@@ -35,3 +35,22 @@ export const postureTemplateSchema = v.object({
 });
 
 export type PostureTemplate = v.InferOutput<typeof postureTemplateSchema>;
+
+/** What a capture measures. */
+export type Pose = Pick<
+  PostureTemplate,
+  "gravityMean" | "gravitySpread" | "sampleCount"
+>;
+
+export function newTemplate(
+  id: string,
+  slot: Slot,
+  pose: Pose,
+  createdAt: string,
+): PostureTemplate {
+  return { id, ...slot, ...pose, ...DEFAULT_TUNING, createdAt };
+}
+
+export function isSlotFull(templates: PostureTemplate[], slot: Slot): boolean {
+  return inSlot(templates, slot).length >= MAX_TEMPLATES_PER_SLOT;
+}

@@ -8,6 +8,8 @@ export const reminderEventSchema = v.object({
   templateId: idField,
   at: timeField,
   feedback: v.picklist(["accurate", "false", "none"]),
+  /** Outlives Reset model, since Android can deliver an old answer again. */
+  answered: v.boolean(),
 });
 
 export type ReminderEvent = v.InferOutput<typeof reminderEventSchema>;

@@ -33,6 +33,12 @@ export const sessionSchema = v.object({
     "interrupted",
   ]),
   rounds: v.array(roundStatSchema),
+  /** Elapsed seconds that could not be matched. None is in two of these. */
+  offWristSec: countField,
+  silentSec: countField,
+  restedSec: countField,
+  /** Whether a long pause, and not the wearer, ended it early. */
+  pausedTooLong: v.boolean(),
   /** Stored, since the process rarely lives until the wearer next looks. */
   summarySeen: v.boolean(),
 });

@@ -9,6 +9,7 @@ export const settingsSchema = v.object({
   thresholdSec: v.picklist(THRESHOLD_CHOICES),
   rounds: v.picklist(ROUND_CHOICES),
   alertStyle: v.picklist(ALERT_STYLES),
+  quietWhenAsleep: v.boolean(),
   locale: v.picklist(LOCALES),
   disclaimerAccepted: v.boolean(),
 });
@@ -21,6 +22,7 @@ export const DEFAULT_SETTINGS: Settings = {
   thresholdSec: 30,
   rounds: 3,
   alertStyle: "both",
+  quietWhenAsleep: true,
   locale: "system",
   disclaimerAccepted: false,
 };

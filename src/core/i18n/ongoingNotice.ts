@@ -2,7 +2,7 @@ import type { i18n as Translator } from "i18next";
 
 import type { OngoingNotice } from "../platform/types";
 
-export type Activity = "running" | "paused" | "training";
+export type Activity = "running" | "resting" | "paused" | "training";
 
 export function ongoingNotice(
   { t }: Translator,

@@ -1,17 +1,12 @@
 import type { MotionWindow } from "../../models/MotionWindow";
-import type { PostureTemplate } from "../../models/PostureTemplate";
+import type { Pose } from "../../models/PostureTemplate";
 import { isStill } from "./stillness";
 import { add, angleBetween, directionOf, isAngleWithin } from "./vector";
 
-const MIN_WINDOWS = 60;
+export const MIN_WINDOWS = 60;
 const MAX_SPREAD_RAD = 0.25;
 
-type Pose = Pick<
-  PostureTemplate,
-  "gravityMean" | "gravitySpread" | "sampleCount"
->;
-
-type Rejection = "tooMuchMovement" | "tooLittleData";
+type Rejection = "tooMuchMovement" | "tooLittleData" | "offWrist";
 
 export type CaptureResult =
   { phase: "captured"; pose: Pose } | { phase: "rejected"; reason: Rejection };

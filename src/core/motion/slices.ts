@@ -1,7 +1,7 @@
 import type { MotionWindow } from "../../models/MotionWindow";
 
 export const STANDARD_GRAVITY = 9.80665;
-const MIN_SAMPLES_PER_WINDOW = 5;
+export const MIN_SAMPLES_PER_WINDOW = 5;
 
 /** One reading: m/s² with gravity included, or rad/s. `t` is in ms. */
 export interface Sample {

@@ -28,3 +28,7 @@ export function isAngleWithin(angle: number, limit: number): boolean {
 export function add(a: Vector, b: Vector): Vector {
   return [a[0] + b[0], a[1] + b[1], a[2] + b[2]];
 }
+
+export function isNear(a: Vector, b: Vector, limitRad: number): boolean {
+  return isAngleWithin(angleBetween(a, b), limitRad);
+}

@@ -1,4 +1,5 @@
 import type { MotionWindow } from "../../models/MotionWindow";
+import { LONGEST_BURST_SEC } from "./backlog";
 import {
   addToSlice,
   emptySlice,
@@ -9,42 +10,51 @@ import {
 
 const SLICE_MS = 100;
 const SLICES_PER_WINDOW = 10;
+const SLICES_PER_BURST = (LONGEST_BURST_SEC * 1000) / SLICE_MS;
 
+/** Every number here is a slice number: sensor time in tenths of a second. */
 export interface Windowing {
-  /** By slice number, which is sensor time in tenths of a second. */
-  slices: ReadonlyMap<number, Slice>;
-  /** The slice that the accelerometer has reached. */
-  open: number | null;
+  slices: Map<number, Slice>;
+  /** How far each sensor has delivered. */
+  accelerometer: number;
+  gyroscope: number;
+  /** Where the last window ended. */
+  madeTo: number;
 }
 
-export const NO_SAMPLES_YET: Windowing = { slices: new Map(), open: null };
+export function noSamplesYet(): Windowing {
+  return {
+    slices: new Map(),
+    accelerometer: -Infinity,
+    gyroscope: -Infinity,
+    madeTo: -Infinity,
+  };
+}
 
 /**
- * Makes a window for every 100 ms of sensor time, over the second that ends
- * there. A window is made once the accelerometer has passed its end, so the
- * result does not depend on how the samples were batched.
+ * Takes samples into `windowing`, and returns a window for every 100 ms of
+ * sensor time that they complete, over the second that ends there.
  */
-export function addSamples(before: Windowing, samples: Sample[]) {
-  const slices = new Map<number, Slice>();
-  before.slices.forEach((slice, number) => slices.set(number, { ...slice }));
+export function addSamples(windowing: Windowing, samples: Sample[]) {
   const windows: MotionWindow[] = [];
-  let { open } = before;
-
   for (const sample of samples.filter(isReading)) {
     const number = Math.floor(sample.t / SLICE_MS);
-    if (sample.sensor === "accelerometer" && opensSlice(number, open)) {
-      windows.push(...windowsBetween(slices, open ?? number, number));
-      forgetOldSlices(slices, open ?? number, number);
-      open = number;
+    if (sample.sensor === "gyroscope") {
+      windowing.gyroscope = number;
+    } else if (number > windowing.accelerometer - SLICES_PER_WINDOW) {
+      windowing.accelerometer = Math.max(windowing.accelerometer, number);
+    } else {
+      // Time fell back. Follow it, or one wild timestamp would blind the session.
+      windows.push(...makeWindows(windowing, windowing.accelerometer));
+      Object.assign(windowing, noSamplesYet(), { accelerometer: number });
     }
-    // The gyroscope can run on while the accelerometer is out. No window needs that.
-    if (open !== null && isWithinASecond(number, open)) {
-      const slice = slices.get(number) ?? emptySlice();
-      addToSlice(slice, sample);
-      slices.set(number, slice);
-    }
+    const slice = windowing.slices.get(number) ?? emptySlice();
+    addToSlice(slice, sample);
+    windowing.slices.set(number, slice);
   }
-  return { windowing: { slices, open }, windows };
+  windows.push(...makeWindows(windowing, deliveredTo(windowing)));
+  forgetSpentSlices(windowing);
+  return windows;
 }
 
 /** An accelerometer that reads exactly zero has dropped out. */
@@ -53,28 +63,31 @@ function isReading({ sensor, t, x, y, z }: Sample): boolean {
   return Number.isFinite(t + x + y + z) && !isDropout;
 }
 
-/**
- * A slightly late sample joins its own slice. Time that falls back further is
- * followed, or one wild timestamp would blind the rest of the session.
- */
-function opensSlice(number: number, open: number | null): boolean {
-  return open === null || number > open || number <= open - SLICES_PER_WINDOW;
+/** A window waits for a gyroscope that lags, but not for one that is gone. */
+function deliveredTo({ accelerometer, gyroscope }: Windowing): number {
+  return isWithinABurst(gyroscope, accelerometer)
+    ? Math.min(accelerometer, gyroscope)
+    : accelerometer;
 }
 
-function windowsBetween(slices: Map<number, Slice>, from: number, to: number) {
+function makeWindows(windowing: Windowing, upTo: number) {
   const windows: MotionWindow[] = [];
-  // The rest of a longer gap holds no samples.
-  const lastEnd = Math.min(to, from + SLICES_PER_WINDOW);
-  for (let end = from + 1; end <= lastEnd; end++) {
-    const window = windowOf(slicesBefore(slices, end), end * SLICE_MS);
-    if (window) {
-      windows.push(window);
+  // Going by the slices that hold samples skips a gap of any length.
+  for (const number of [...windowing.slices.keys()].sort((a, b) => a - b)) {
+    const firstEnd = Math.max(number, windowing.madeTo) + 1;
+    const lastEnd = Math.min(number + SLICES_PER_WINDOW, upTo);
+    for (let end = firstEnd; end <= lastEnd; end++) {
+      const window = windowOf(slicesBefore(windowing, end), end * SLICE_MS);
+      if (window) {
+        windows.push(window);
+      }
+      windowing.madeTo = end;
     }
   }
   return windows;
 }
 
-function slicesBefore(slices: Map<number, Slice>, end: number): Slice[] {
+function slicesBefore({ slices }: Windowing, end: number): Slice[] {
   const second: Slice[] = [];
   for (let number = end - SLICES_PER_WINDOW; number < end; number++) {
     second.push(slices.get(number) ?? emptySlice());
@@ -82,15 +95,24 @@ function slicesBefore(slices: Map<number, Slice>, end: number): Slice[] {
   return second;
 }
 
-function forgetOldSlices(slices: Map<number, Slice>, from: number, to: number) {
-  const timeFellBack = to < from;
+function forgetSpentSlices({
+  slices,
+  madeTo,
+  accelerometer,
+  gyroscope,
+}: Windowing) {
   for (const number of slices.keys()) {
-    if (timeFellBack || !isWithinASecond(number, to)) {
+    const lastEnd = number + SLICES_PER_WINDOW;
+    // The gyroscope can run on while the accelerometer is out.
+    const isRecent =
+      isWithinABurst(lastEnd, accelerometer) ||
+      isWithinABurst(lastEnd, gyroscope);
+    if (lastEnd <= madeTo || !isRecent) {
       slices.delete(number);
     }
   }
 }
 
-function isWithinASecond(number: number, open: number): boolean {
-  return Math.abs(number - open) <= SLICES_PER_WINDOW;
+function isWithinABurst(number: number, other: number): boolean {
+  return Math.abs(number - other) <= SLICES_PER_BURST;
 }

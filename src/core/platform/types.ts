@@ -12,7 +12,7 @@ interface PermissionGate {
   requestPermission(): Promise<unknown>;
 }
 
-/** Gives ten windows a second for as long as the ticker runs. */
+/** Gives ten windows for each second that the ticker runs, at once or in bursts. */
 export interface MotionSource extends PermissionGate {
   onWindow(listener: (window: MotionWindow) => void): Unsubscribe;
 }
@@ -22,6 +22,8 @@ export interface Tick {
   now: number;
   worn: boolean;
   inFront: boolean;
+  /** The app is resumed, but the screen is not interactive. */
+  dimmed: boolean;
 }
 
 /** A tick, with the windows that came since the one before it. */

@@ -1,6 +1,8 @@
 import * as v from "valibot";
 
-const FORMAT_VERSION = 1;
+import { FROM_FORMAT_1 } from "./migrations";
+
+const FORMAT_VERSION = 2;
 
 export const ENTITY_KEYS = {
   settings: "sidelong.settings",
@@ -15,8 +17,8 @@ export const ENTITIES = Object.keys(ENTITY_KEYS) as Entity[];
 const newerFormat = v.object({
   version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)),
 });
-const thisFormat = v.object({
-  version: v.literal(FORMAT_VERSION),
+const knownFormat = v.object({
+  version: v.picklist([1, FORMAT_VERSION]),
   records: v.array(v.unknown()),
 });
 
@@ -29,6 +31,7 @@ export function encodeRecords(records: unknown[]): string {
  * format: that data is sound, and must not be dropped and written over.
  */
 export function decodeRecords<T>(
+  entity: Entity,
   text: string | null,
   schema: v.GenericSchema<unknown, T>,
 ): { records: T[]; someUnreadable: boolean } {
@@ -36,9 +39,11 @@ export function decodeRecords<T>(
     return { records: [], someUnreadable: false };
   }
   const stored = v.safeParse(v.pipe(v.string(), v.parseJson()), text).output;
-  if (v.is(thisFormat, stored)) {
+  if (v.is(knownFormat, stored)) {
     const records = stored.records.flatMap((record) => {
-      const result = v.safeParse(schema, record);
+      const current =
+        stored.version === 1 ? FROM_FORMAT_1[entity](Object(record)) : record;
+      const result = v.safeParse(schema, current);
       return result.success ? [result.output] : [];
     });
     return { records, someUnreadable: records.length < stored.records.length };

@@ -21,8 +21,6 @@ async function afterNativeEvents(count, options = {}) {
     const samples = packSamples(heldSecond(second * 1000));
     wear.modules.monitor.emitSecond({
       now: (second + 1) * 1000,
-      worn: true,
-      inFront: false,
       samples,
     });
     await promisesSettled();

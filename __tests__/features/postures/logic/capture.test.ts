@@ -3,7 +3,7 @@ import {
   beginCapture,
   cueBetween,
 } from "../../../../src/features/postures/logic/capture";
-import { makeWindow, numbered, times } from "../../../support/builders";
+import { makeWindow, numbered } from "../../../support/builders";
 
 /** Ticks at the given seconds, with ten still windows before each. */
 function tickAt(seconds) {
@@ -12,7 +12,10 @@ function tickAt(seconds) {
   for (const second of seconds) {
     const step = advanceCapture(capture, {
       now: second * 1000,
-      windows: times(10, makeWindow()),
+      worn: true,
+      windows: numbered(10, (index) =>
+        makeWindow({ t: second * 1000 + index * 100 }),
+      ),
     });
     if (cueBetween(capture, step)) {
       pulsesAt.push(second);
@@ -41,7 +44,7 @@ describe("training", () => {
     expect(tickAt([1, 3, 4]).pulsesAt).toEqual([3]);
   });
 
-  it("ends on time, with too little data, when ticks stall", () => {
+  it("ends on time, with too little data, when ticks and samples stall", () => {
     expect(tickAt([1, 2, 3, 4, 11]).capture.reason).toBe("tooLittleData");
   });
 });

@@ -1,7 +1,5 @@
-import {
-  isNearDuplicate,
-  isSlotFull,
-} from "../../../../src/features/postures/logic/templates";
+import { isNearDuplicate } from "../../../../src/features/postures/logic/templates";
+import { isSlotFull } from "../../../../src/models/PostureTemplate";
 import { makeTemplate, tilted, times } from "../../../support/builders";
 
 const SLOT = { side: "left", hand: "left" };

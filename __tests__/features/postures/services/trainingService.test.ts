@@ -119,6 +119,26 @@ describe("a capture", () => {
     },
   );
 
+  it("is rejected if the watch is off the wrist for any of it", async () => {
+    const app = await capturingFor(3);
+
+    app.watch.device.worn = false;
+    await app.pass(1);
+
+    expect(app.store.get(trainingAtom).capture.reason).toBe("offWrist");
+  });
+
+  it("lets the watch be put on during the countdown", async () => {
+    const app = await capturingFor(0);
+    app.watch.device.worn = false;
+    await app.pass(3);
+
+    app.watch.device.worn = true;
+    await app.pass(8);
+
+    expect(app.store.get(trainingAtom).capture.phase).toBe("captured");
+  });
+
   it("is dropped by Delete all data", async () => {
     const app = await capturingFor(11);
 

@@ -2,7 +2,7 @@ import {
   closeIfStale,
   closeOrphan,
 } from "../../../../src/features/session/logic/interruption";
-import { NOON } from "../../../support/builders";
+import { NOON, times } from "../../../support/builders";
 import {
   A,
   momentAt,
@@ -13,7 +13,7 @@ import {
 const HOUR_MS = 3_600_000;
 const stalledFor = (afterMs) => sessionPlayer().play(5, A).tick(A, { afterMs });
 
-describe("a stall of 30 s", () => {
+describe("a stall of 30 s with no samples", () => {
   it("counts as elapsed", () => {
     expect(stalledFor(30_000).total("elapsedSec")).toBe(35);
   });
@@ -68,7 +68,9 @@ describe("jitter in the ticks", () => {
     const player = sessionPlayer();
 
     for (let pair = 0; pair < 6; pair++) {
-      player.tick(A, { afterMs: 1700 }).tick(A, { afterMs: 300 });
+      player
+        .tick(times(17, A), { afterMs: 1700 })
+        .tick(times(3, A), { afterMs: 300 });
     }
 
     expect(player.remindersAt).toEqual([11]);
@@ -85,6 +87,7 @@ describe("a paused session", () => {
   it("is ended early, as of the pause, after over an hour", () => {
     expect(closeIfStale(live, HOUR_MS + 1)).toMatchObject({
       state: "ended_early",
+      pausedTooLong: true,
       endedAt: NOON,
     });
   });

@@ -1,6 +1,12 @@
 import fc from "fast-check";
 
 import {
+  disarm,
+  FRESH_TIMER,
+  judgeSecond,
+} from "../../../../src/features/session/logic/timer";
+import { times } from "../../../support/builders";
+import {
   A,
   B,
   MOVING,
@@ -11,7 +17,10 @@ import {
 
 const stretch = fc.record({
   sensed: fc.constantFrom(A, A, A, B, B, MOVING, NO_WINDOW, UNTRAINED),
-  seconds: fc.integer({ min: 1, max: 40 }),
+  seconds: fc.oneof(
+    { weight: 20, arbitrary: fc.integer({ min: 1, max: 40 }) },
+    { weight: 1, arbitrary: fc.constant(160) },
+  ),
   stallMs: fc.constantFrom(0, 0, 0, 0, 4000, 25_000),
   paused: fc.constantFrom(false, false, false, true),
 });
@@ -32,6 +41,7 @@ function traceOf(stretches, thresholdSec) {
       trace.push({
         pose,
         paused,
+        stalledSec: afterMs / 1000 - 1,
         reliable:
           pose !== null && afterMs === 1000 && pose === trace.at(-1)?.pose,
         reminded: player.remindersAt.length > remindersBefore,
@@ -43,7 +53,31 @@ function traceOf(stretches, thresholdSec) {
       player.resumeAfter(0);
     }
   }
-  return trace;
+  // Ticks after the plan's end change nothing.
+  return trace.filter(({ elapsedSec }) => elapsedSec < 3600);
+}
+
+/** The spec's timer with no other rule: says of each step whether it reminds. */
+function bareTimer(thresholdSec) {
+  let timer = FRESH_TIMER;
+  function judge(pose) {
+    const template = { side: pose === A ? "left" : "right", hand: "left" };
+    const judgement = judgeSecond(
+      timer,
+      { state: pose ? "matched" : "silent", template },
+      thresholdSec,
+    );
+    timer = judgement.timer;
+    return judgement.reminds;
+  }
+  return ({ pose, paused, stalledSec }) => {
+    if (paused) {
+      timer = disarm(timer);
+      return false;
+    }
+    times(stalledSec, null).forEach(judge);
+    return judge(pose);
+  };
 }
 
 function forAnySession(check) {
@@ -97,6 +131,14 @@ describe("in any session", () => {
       const gaps = at.slice(1).map((second, index) => second - at[index]);
 
       expect(Math.min(...gaps)).toBeGreaterThanOrEqual(15 + thresholdSec);
+    });
+  });
+
+  it("in front and with no false alarm, the reminders are the bare timer's", () => {
+    forAnySession((trace, thresholdSec) => {
+      const bare = bareTimer(thresholdSec);
+
+      expect(trace.map(({ reminded }) => reminded)).toEqual(trace.map(bare));
     });
   });
 

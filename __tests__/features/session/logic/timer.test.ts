@@ -2,13 +2,12 @@ import { makeTemplate, makeWindow, tilted } from "../../../support/builders";
 import {
   A,
   B,
+  leaning,
   MOVING,
   NO_WINDOW,
   sessionPlayer,
   UNTRAINED,
 } from "../../../support/sessionPlayer";
-
-const leaning = (angle) => makeWindow({ gravity: tilted(angle) });
 
 describe("with a 10 s threshold", () => {
   it("a held pose reminds at 11, 36 and 61 s", () => {
@@ -248,6 +247,6 @@ describe("the status", () => {
       sessionPlayer().play(11, A).play(15, MOVING),
     ],
   ])("is %s %s", (status, _, player) => {
-    expect(player.live.timer.status).toBe(status);
+    expect(player.status()).toBe(status);
   });
 });

@@ -5,6 +5,7 @@ import {
   heldTemplate,
   launch,
   launchInSession,
+  promisesSettled,
   watchWith,
 } from "../../../support/launch";
 
@@ -133,6 +134,17 @@ describe("a notification's answer on a cold start", () => {
     const third = await coldStart(second.killed(), id);
 
     expect(await third.saved("templates")).toMatchObject([{ falseCount: 1 }]);
+  });
+
+  it("does not count again after Reset model", async () => {
+    const { app, id } = await reminded();
+    app.watch.notifier.answer(id, "false");
+    app.data.resetModel();
+    await promisesSettled();
+
+    const next = await coldStart(app.killed(), id);
+
+    expect(await next.saved("templates")).toEqual([heldTemplate()]);
   });
 
   it("closes the notification", async () => {

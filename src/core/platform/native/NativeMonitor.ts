@@ -9,8 +9,11 @@ type Notice = { channelName: string; title: string; text: string };
 export type NativeSecond = {
   /** `SystemClock.elapsedRealtime`, in ms. */
   now: number;
-  worn: boolean;
-  inFront: boolean;
+  /** Stays true on a watch that cannot tell. */
+  onBody: boolean;
+  charging: boolean;
+  resumed: boolean;
+  interactive: boolean;
   /** Five numbers a sample: Android's sensor type, time in ms, x, y and z. */
   samples: number[];
 };

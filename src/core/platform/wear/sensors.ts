@@ -3,7 +3,7 @@ import type { PermissionsAndroidStatic } from "react-native";
 
 import type { MotionWindow } from "../../../models/MotionWindow";
 import type { Sample } from "../../motion/slices";
-import { addSamples, NO_SAMPLES_YET } from "../../motion/windows";
+import { addSamples, noSamplesYet } from "../../motion/windows";
 import type { Spec as MonitorModule } from "../native/NativeMonitor";
 import type { Tick, Watch } from "../types";
 
@@ -20,14 +20,21 @@ export function createWearSensors(
     window(window: MotionWindow): void;
     tick(tick: Tick): void;
   }>();
-  let windowing = NO_SAMPLES_YET;
+  let windowing = noSamplesYet();
 
-  monitor.onSecond(({ samples, ...tick }) => {
-    const result = addSamples(windowing, unpack(samples));
-    windowing = result.windowing;
-    result.windows.forEach((window) => events.emit("window", window));
-    events.emit("tick", tick);
-  });
+  monitor.onSecond(
+    ({ now, samples, onBody, charging, resumed, interactive }) => {
+      addSamples(windowing, unpack(samples)).forEach((window) =>
+        events.emit("window", window),
+      );
+      events.emit("tick", {
+        now,
+        worn: onBody && !charging,
+        inFront: resumed && interactive,
+        dimmed: resumed && !interactive,
+      });
+    },
+  );
 
   return {
     motion: {
@@ -42,7 +49,7 @@ export function createWearSensors(
         if (!monitor.hasMotionAccess()) {
           throw new Error("A health service needs motion access.");
         }
-        windowing = NO_SAMPLES_YET;
+        windowing = noSamplesYet();
         return monitor.start(notice, limitSec * 1000);
       },
       describe: (notice) => monitor.describe(notice),

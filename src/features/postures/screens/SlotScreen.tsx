@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { hasLiveSessionAtom } from "../../../atoms/historyAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
-import { MAX_TEMPLATES_PER_SLOT } from "../../../models/PostureTemplate";
+import {
+  isSlotFull,
+  MAX_TEMPLATES_PER_SLOT,
+} from "../../../models/PostureTemplate";
 import { inSlot, slotKey } from "../../../models/Slot";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
@@ -13,7 +16,6 @@ import { Icon } from "../../../ui/Icon";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Note } from "../../../ui/Note";
 import { Row } from "../../../ui/Row";
-import { isSlotFull } from "../logic/templates";
 
 export function SlotScreen({ navigation, route }: ScreenProps<"Slot">) {
   const { t } = useTranslation();

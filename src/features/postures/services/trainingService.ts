@@ -3,10 +3,7 @@ import { templatesAtom } from "../../../atoms/templateAtoms";
 import type { Sensing } from "../../../core/platform/sensing";
 import type { Timeouts } from "../../../core/platform/timeouts";
 import type { SensedTick, Watch } from "../../../core/platform/types";
-import {
-  DEFAULT_TUNING,
-  type PostureTemplate,
-} from "../../../models/PostureTemplate";
+import { isSlotFull, newTemplate } from "../../../models/PostureTemplate";
 import type { Slot } from "../../../models/Slot";
 import { trainingAtom } from "../atoms";
 import {
@@ -17,7 +14,7 @@ import {
   COUNTDOWN_SEC,
   cueBetween,
 } from "../logic/capture";
-import { isNearDuplicate, isSlotFull } from "../logic/templates";
+import { isNearDuplicate } from "../logic/templates";
 
 /** With no tick for this long, the service has died. */
 const MAX_STALL_MS = 5000;
@@ -75,13 +72,12 @@ export function createTrainingService(
     if (training?.capture.phase !== "captured") {
       return null;
     }
-    const template: PostureTemplate = {
-      id: device.randomUuid(),
-      ...training.slot,
-      ...training.capture.pose,
-      ...DEFAULT_TUNING,
-      createdAt: new Date().toISOString(),
-    };
+    const template = newTemplate(
+      device.randomUuid(),
+      training.slot,
+      training.capture.pose,
+      new Date().toISOString(),
+    );
     const existing = store.get(templatesAtom);
     store.set(templatesAtom, [...existing, template]);
     discard();

@@ -7,6 +7,7 @@ import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { useScreenShape } from "../../../ui/useScreenShape";
 import type { LiveSession } from "../logic/liveSession";
+import { statusOf } from "../logic/status";
 
 const LOOKS = {
   matching: { icon: "target", color: "tertiary" },
@@ -14,6 +15,7 @@ const LOOKS = {
   noMatch: { icon: "circle", color: "onSurfaceVariant" },
   offWrist: { icon: "watch", color: "error" },
   reminded: { icon: "bellCheck", color: "success" },
+  resting: { icon: "night", color: "primary" },
   paused: { icon: "pause", color: "onSurfaceVariant" },
 } as const;
 
@@ -22,10 +24,11 @@ interface Props {
 }
 
 /** What the timer is doing, and how near the next reminder is. */
-export function MatchMeter({ live: { record, timer } }: Props) {
+export function MatchMeter({ live }: Props) {
+  const { record, timer } = live;
   const { t } = useTranslation();
   const { width, titleInset } = useScreenShape();
-  const status = record.state === "paused" ? "paused" : timer.status;
+  const status = statusOf(live);
   const { icon, color } = LOOKS[status];
   const matched = timer.accumulatedSec;
   const threshold = record.thresholdSec;

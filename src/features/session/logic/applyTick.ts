@@ -1,66 +1,86 @@
+import { takeSeconds } from "../../../core/motion/backlog";
 import type { SensedTick } from "../../../core/platform/types";
 import { secondsDue } from "../../../core/secondsDue";
 import type { PostureTemplate } from "../../../models/PostureTemplate";
-import { isLive } from "../../../models/Session";
-import { roundsCompleted } from "../../../models/sessionStats";
+import { secondsLeft } from "../../../models/sessionStats";
+import { applySecond } from "./applySecond";
+import { completeSession } from "./commands";
 import { closeIfStale } from "./interruption";
-import { closeRecord, type LiveSession, markActive } from "./liveSession";
-import { addSecond } from "./rounds";
-import { judgeSecond, type Wrist } from "./timer";
+import { type LiveSession, markActive } from "./liveSession";
+import { signOfLife } from "./rest";
+import { addElapsed } from "./rounds";
+import { type Match, readWrist } from "./wrist";
 
-const NOT_SENSED: Wrist = { window: null, worn: true };
+interface Surroundings {
+  templates: PostureTemplate[];
+  quietWhenAsleep: boolean;
+  /** The wall time of the tick. */
+  at: string;
+}
 
 interface Step {
   live: LiveSession;
-  remindOf: PostureTemplate | null;
+  /** The matches that a reminder is due for. */
+  remindOf: Match[];
 }
 
-/** Moves a session on by one tick, which came at the wall time `at`. */
+/** Moves a session's clock on by one tick, and judges the seconds that it brought. */
 export function applyTick(
   before: LiveSession,
-  { now, worn, windows }: SensedTick,
-  templates: PostureTemplate[],
-  at: string,
+  tick: SensedTick,
+  { templates, quietWhenAsleep, at }: Surroundings,
 ): Step {
   if (before.record.state !== "running") {
-    return { live: before, remindOf: null };
+    return { live: before, remindOf: [] };
   }
-  const closed = closeIfStale(before, now);
+  const closed = closeIfStale(before, tick.now);
   if (closed) {
-    return { live: { ...before, record: closed }, remindOf: null };
+    return { live: { ...before, record: closed }, remindOf: [] };
   }
 
-  const sensed: Wrist = { window: windows.at(-1) ?? null, worn };
-  let step: Step = { live: markActive(before, { now, at }), remindOf: null };
-  let due = secondsDue(before.countedTo, now);
-  while (due > 0 && isLive(step.live.record)) {
-    due -= 1;
-    // The seconds of a stall elapse, but only the tick's own second was sensed.
-    step = passSecond(step.live, due === 0 ? sensed : NOT_SENSED, templates);
-  }
-  return step;
-}
-
-function passSecond(
-  live: LiveSession,
-  wrist: Wrist,
-  templates: PostureTemplate[],
-): Step {
-  const judgement = judgeSecond(
-    live.timer,
-    wrist,
-    templates,
-    live.record.thresholdSec,
+  const dueSec = Math.min(
+    secondsDue(before.countedTo, tick.now),
+    secondsLeft(before.record),
   );
-  const record = addSecond(live.record, judgement);
-  const isPlanDone = roundsCompleted(record) === record.plannedRounds;
-  return {
-    live: {
-      ...live,
-      record: isPlanDone ? closeRecord(record, "completed") : record,
-      timer: judgement.timer,
-      countedTo: live.countedTo + 1000,
+  const { backlog, seconds } = takeSeconds(
+    before.backlog,
+    dueSec,
+    tick.windows,
+  );
+  let live = markActive(
+    {
+      ...before,
+      record: addElapsed(before.record, dueSec),
+      countedTo: before.countedTo + dueSec * 1000,
+      backlog,
+      rest:
+        tick.inFront || !quietWhenAsleep
+          ? signOfLife(before.rest)
+          : before.rest,
     },
-    remindOf: judgement.remindOf,
+    { now: tick.now, at },
+  );
+
+  const remindOf: Match[] = [];
+  let lateSec = backlog.owedSec + seconds.length;
+  for (const windows of seconds) {
+    lateSec -= 1;
+    const wrist = readWrist(windows, {
+      worn: tick.worn,
+      templates,
+      hushed: live.hushed,
+      currentSlot: live.timer.armedSlot ?? live.timer.timedSlot,
+    });
+    const step = applySecond(live, wrist, lateSec);
+    live = step.live;
+    if (step.reminds && wrist.state === "matched") {
+      remindOf.push(wrist);
+    }
+  }
+
+  const isPlanDone = secondsLeft(live.record) === 0;
+  return {
+    live: isPlanDone ? { ...live, record: completeSession(live) } : live,
+    remindOf,
   };
 }

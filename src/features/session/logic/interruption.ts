@@ -12,8 +12,7 @@ export function closeIfStale(
   live: LiveSession,
   now: number,
 ): PastSession | null {
-  const state = staleState(live.record, now - live.lastActive);
-  return state && closeRecord(live.record, state);
+  return closeIfIdle(live.record, now - live.lastActive);
 }
 
 /**
@@ -22,7 +21,7 @@ export function closeIfStale(
  */
 export function closeOrphan(record: Session, wallTimeMs: number): PastSession {
   const idleMs = wallTimeMs - Date.parse(record.lastActiveAt);
-  return closeRecord(record, staleState(record, idleMs) ?? "interrupted");
+  return closeIfIdle(record, idleMs) ?? closeRecord(record, "interrupted");
 }
 
 /** How long until a session is stale, if no tick or command comes first. */
@@ -34,9 +33,11 @@ function longestIdleMs({ state }: Session): number {
   return state === "paused" ? MAX_PAUSE_SEC * 1000 : MAX_STALL_MS;
 }
 
-function staleState(record: Session, idleMs: number) {
+function closeIfIdle(record: Session, idleMs: number) {
   if (idleMs <= longestIdleMs(record)) {
     return null;
   }
-  return record.state === "paused" ? "ended_early" : "interrupted";
+  return record.state === "paused"
+    ? closeRecord({ ...record, pausedTooLong: true }, "ended_early")
+    : closeRecord(record, "interrupted");
 }

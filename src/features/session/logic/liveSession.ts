@@ -1,10 +1,15 @@
+import { type Backlog, NO_BACKLOG } from "../../../core/motion/backlog";
+import type { Vector } from "../../../models/MotionWindow";
 import {
   type PastSession,
   ROUND_TARGET_SEC,
   type Session,
 } from "../../../models/Session";
 import type { Settings } from "../../../models/Settings";
-import { disarm, FRESH_TIMER, type Timer } from "./timer";
+import type { Acknowledgement } from "./acknowledgement";
+import { type Missed, NOTHING_MISSED } from "./missedPose";
+import { AWAKE, type Rest } from "./rest";
+import { FRESH_TIMER, type Timer } from "./timer";
 
 /** One instant on both clocks. Rules use `now`; `at` only labels records. */
 export interface Moment {
@@ -18,6 +23,14 @@ export interface Moment {
 export interface LiveSession {
   record: Session;
   timer: Timer;
+  backlog: Backlog;
+  missed: Missed;
+  /** How the wrist lay at each reminder, by the reminder's id. */
+  directions: Record<string, Vector>;
+  /** The directions that "False alarm" has noted. */
+  hushed: Vector[];
+  rest: Rest;
+  acknowledgement: Acknowledgement | null;
   /** Monotonic time up to which elapsed seconds are counted. */
   countedTo: number;
   /** Monotonic time of the last tick, start, pause or resume. */
@@ -40,9 +53,19 @@ export function beginSession(
       thresholdSec: settings.thresholdSec,
       state: "running",
       rounds: [],
+      offWristSec: 0,
+      silentSec: 0,
+      restedSec: 0,
+      pausedTooLong: false,
       summarySeen: false,
     },
     timer: FRESH_TIMER,
+    backlog: NO_BACKLOG,
+    missed: NOTHING_MISSED,
+    directions: {},
+    hushed: [],
+    rest: AWAKE,
+    acknowledgement: null,
     countedTo: now,
     lastActive: now,
   };
@@ -57,25 +80,6 @@ export function markActive(
     record: { ...live.record, lastActiveAt: at },
     lastActive: now,
   };
-}
-
-export function pauseSession(live: LiveSession, moment: Moment): LiveSession {
-  return markActive(
-    { ...live, record: { ...live.record, state: "paused" } },
-    moment,
-  );
-}
-
-export function resumeSession(live: LiveSession, moment: Moment): LiveSession {
-  const record: Session = { ...live.record, state: "running" };
-  return markActive(
-    { ...live, record, timer: disarm(live.timer), countedTo: moment.now },
-    moment,
-  );
-}
-
-export function endEarly(live: LiveSession, moment: Moment): PastSession {
-  return closeRecord(markActive(live, moment).record, "ended_early");
 }
 
 /** Ends a session at its last known moment. */

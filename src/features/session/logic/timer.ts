@@ -1,9 +1,5 @@
-import { isStill } from "../../../core/motion/stillness";
-import { directionOf } from "../../../core/motion/vector";
-import type { MotionWindow } from "../../../models/MotionWindow";
-import type { PostureTemplate } from "../../../models/PostureTemplate";
 import { isSameSlot, type Slot } from "../../../models/Slot";
-import { findMatch } from "./matching";
+import type { Wrist } from "./wrist";
 
 const COOLDOWN_SEC = 15;
 
@@ -20,18 +16,11 @@ export interface Timer {
   timedSlot: Slot | null;
 }
 
-/** What the watch sensed in one second. */
-export interface Wrist {
-  window: MotionWindow | null;
-  worn: boolean;
-}
-
 export interface Judgement {
   timer: Timer;
   /** Whether the second counts as matched. */
   counted: boolean;
-  /** The matching template, if a reminder is due. */
-  remindOf: PostureTemplate | null;
+  reminds: boolean;
 }
 
 export const FRESH_TIMER: Timer = {
@@ -46,10 +35,9 @@ export const FRESH_TIMER: Timer = {
 export function judgeSecond(
   before: Timer,
   wrist: Wrist,
-  templates: PostureTemplate[],
   thresholdSec: number,
 ): Judgement {
-  const match = matchOf(wrist, templates, before.armedSlot ?? before.timedSlot);
+  const match = wrist.state === "matched" ? wrist.template : null;
   const isReliable = match !== null && isSameSlot(match, before.armedSlot);
   const tracked: Timer = {
     ...before,
@@ -73,7 +61,7 @@ export function judgeSecond(
     return {
       timer: { ...tracked, status: "matching", accumulatedSec },
       counted: true,
-      remindOf: null,
+      reminds: false,
     };
   }
   return {
@@ -84,7 +72,7 @@ export function judgeSecond(
       cooldownSec: COOLDOWN_SEC,
     },
     counted: true,
-    remindOf: match,
+    reminds: true,
   };
 }
 
@@ -94,25 +82,10 @@ export function disarm(timer: Timer): Timer {
   return { ...timer, status, armedSlot: null };
 }
 
-function matchOf(
-  { window, worn }: Wrist,
-  templates: PostureTemplate[],
-  currentSlot: Slot | null,
-) {
-  if (!worn || !window || !isStill(window)) {
-    return null;
-  }
-  const direction = directionOf(window.gravity);
-  return direction && findMatch(direction, templates, currentSlot);
-}
-
-function reasonForWaiting({ window, worn }: Wrist): TimerStatus {
-  if (!worn) {
-    return "offWrist";
-  }
-  return window && !isStill(window) ? "moving" : "noMatch";
+function reasonForWaiting({ state }: Wrist): TimerStatus {
+  return state === "moving" || state === "offWrist" ? state : "noMatch";
 }
 
 function uncounted(timer: Timer): Judgement {
-  return { timer, counted: false, remindOf: null };
+  return { timer, counted: false, reminds: false };
 }

@@ -18,14 +18,10 @@ import { secondsLeft } from "../../../models/sessionStats";
 import { liveSessionAtom } from "../atoms";
 import { applyTick } from "../logic/applyTick";
 import { isCheckpointDue } from "../logic/checkpoint";
+import { endEarly, pauseSession, resumeSession } from "../logic/commands";
 import { closeIfStale, closeOrphan, msUntilStale } from "../logic/interruption";
-import {
-  beginSession,
-  endEarly,
-  type LiveSession,
-  pauseSession,
-  resumeSession,
-} from "../logic/liveSession";
+import { beginSession, type LiveSession } from "../logic/liveSession";
+import { isResting } from "../logic/rest";
 import type { ReminderService } from "./reminderService";
 
 interface Dependencies {
@@ -76,28 +72,23 @@ export function createSessionService({
   function onTick(tick: SensedTick) {
     const before = current();
     const checkpoint = store.get(checkpointAtom);
-    if (!before || !checkpoint) {
+    if (before?.record.state !== "running" || !checkpoint) {
       return;
     }
-    const at = new Date().toISOString();
-    const { live, remindOf } = applyTick(
-      before,
-      tick,
-      store.get(templatesAtom),
-      at,
+    const { live, remindOf } = applyTick(before, tick, {
+      templates: store.get(templatesAtom),
+      quietWhenAsleep: store.get(settingsAtom).quietWhenAsleep,
+      at: new Date().toISOString(),
+    });
+    store.set(liveSessionAtom, live);
+    remindOf.forEach((match) =>
+      reminders.raise(live.record, match, tick.inFront),
     );
-    if (remindOf) {
-      reminders.raise(
-        { sessionId: live.record.id, templateId: remindOf.id, at },
-        tick,
-      );
-    }
+    sensing.describe(onTick, isResting(live.rest) ? "resting" : "running");
     if (isPast(live.record)) {
       finish(live.record);
     } else if (isCheckpointDue(checkpoint, live.record)) {
-      save(live);
-    } else {
-      store.set(liveSessionAtom, live);
+      store.set(checkpointAtom, live.record);
     }
   }
 

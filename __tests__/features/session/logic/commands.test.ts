@@ -1,4 +1,4 @@
-import { endEarly } from "../../../../src/features/session/logic/liveSession";
+import { endEarly } from "../../../../src/features/session/logic/commands";
 import { A, momentAt, sessionPlayer } from "../../../support/sessionPlayer";
 
 describe("a pause", () => {

@@ -1,0 +1,88 @@
+import { NO_BACKLOG, takeSeconds } from "../../../src/core/motion/backlog";
+import { makeWindow, numbered, times } from "../../support/builders";
+
+/** The windows that end from `fromMs` to `toMs`. */
+const span = (fromMs, toMs) =>
+  numbered((toMs - fromMs) / 100 + 1, (index) =>
+    makeWindow({ t: fromMs + index * 100 }),
+  );
+
+/** For each tick, where each second that it took ends. Null is a silent second. */
+function taken(...deliveries) {
+  let backlog = NO_BACKLOG;
+  return deliveries.map((windows) => {
+    const step = takeSeconds(backlog, 1, windows);
+    backlog = step.backlog;
+    return step.seconds.map((second) => second.at(-1)?.t ?? null);
+  });
+}
+
+const FIRST = span(100, 1000);
+
+describe("a second of sensor time", () => {
+  it("is taken on the tick that brings it", () => {
+    expect(taken(FIRST, span(1100, 2000))).toEqual([[1000], [2000]]);
+  });
+
+  it("is taken with the rest of its burst", () => {
+    expect(taken(FIRST, [], [], span(1100, 4000))).toEqual([
+      [1000],
+      [],
+      [],
+      [2000, 3000, 4000],
+    ]);
+  });
+
+  it("is taken when it lacks its last 200 ms", () => {
+    expect(taken(FIRST, span(1100, 1800)).at(-1)).toEqual([1800]);
+  });
+
+  it("waits when it lacks its last 300 ms", () => {
+    expect(taken(FIRST, span(1100, 1700), span(1800, 3000))).toEqual([
+      [1000],
+      [],
+      [2000, 3000],
+    ]);
+  });
+
+  it("is not taken before it has elapsed", () => {
+    expect(taken(FIRST, span(1100, 3900), span(4000, 4000))).toEqual([
+      [1000],
+      [2000],
+      [3000],
+    ]);
+  });
+
+  it("is silent as soon as a later one comes without it", () => {
+    expect(taken(FIRST, [], span(2100, 3000)).at(-1)).toEqual([null, 3000]);
+  });
+
+  it("is silent if its windows stop 300 ms short of its end", () => {
+    expect(taken(FIRST, span(1100, 1700), span(2100, 3000)).at(-1)).toEqual([
+      null,
+      3000,
+    ]);
+  });
+
+  it("is given up as silent after 12 s", () => {
+    expect(taken(FIRST, ...times(13, [])).slice(-2)).toEqual([[], [null]]);
+  });
+});
+
+describe("sensor time", () => {
+  it("is followed when it runs 2 s ahead", () => {
+    expect(taken(FIRST, span(3100, 4000)).at(-1)).toEqual([4000]);
+  });
+
+  it("is followed when it falls a second behind what was taken", () => {
+    expect(taken(FIRST, span(-900, 0)).at(-1)).toEqual([0]);
+  });
+
+  it("leaves no window behind when it jumps", () => {
+    const wild = makeWindow({ t: 1e12 });
+
+    expect(
+      takeSeconds(NO_BACKLOG, 1, [wild, ...FIRST]).backlog.windows,
+    ).toEqual([]);
+  });
+});
