@@ -5,14 +5,16 @@ import { createWearWatch } from "../../src/core/platform/wear/watch";
 import { watchWith } from "./launch";
 
 /** The real adapters, over fakes of the modules that index.js hands in. */
-export function wearWatch({ alerts = {}, initialUrl = null } = {}) {
+export function wearWatch({
+  alerts = {},
+  initialUrl = null,
+  fakes = watchWith({ settings: { alertStyle: "notification" } }),
+} = {}) {
   const events = createNanoEvents();
   const addEventListener = (name, listener) => ({
     remove: events.on(name, listener),
   });
-  const { storage, device } = watchWith({
-    settings: { alertStyle: "notification" },
-  });
+  const { storage, device } = fakes;
 
   const modules = {
     monitor: new FakeMonitorModule(),
@@ -27,17 +29,22 @@ export function wearWatch({ alerts = {}, initialUrl = null } = {}) {
       ...alerts,
     },
     watch: {
-      elapsedRealtime: () => 0,
+      elapsedRealtime: device.now,
+      versionName: device.appVersion,
+      isScreenRound: device.isScreenRound,
+      isInFront: device.isInFront,
       randomUuid: device.randomUuid,
       onWake: (listener) => addEventListener("wake", listener),
     },
     localize: {
       getLocales: () => [{ languageCode: "fr" }, { languageCode: "en" }],
+      uses24HourClock: device.uses24HourClock,
     },
     appState: { addEventListener },
-    backHandler: { addEventListener: jest.fn(addEventListener) },
+    backHandler: { addEventListener: jest.fn(addEventListener), exitApp() {} },
     linking: {
       addEventListener,
+      openSettings() {},
       getInitialURL: jest.fn(async () => initialUrl),
     },
     permissions: { request: jest.fn(async () => "granted") },
@@ -47,6 +54,8 @@ export function wearWatch({ alerts = {}, initialUrl = null } = {}) {
   return {
     watch: createWearWatch(modules),
     modules,
+    device,
+    storage,
     emit: (name, value) => events.emit(name, value),
   };
 }

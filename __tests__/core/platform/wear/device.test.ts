@@ -26,3 +26,13 @@ it("the back button is claimed, so that nothing else acts on it too", () => {
 it("the system's languages come in the wearer's order", () => {
   expect(wearWatch().watch.device.languages()).toEqual(["fr", "en"]);
 });
+
+it("going to the background is leaving", () => {
+  const { watch, emit } = wearWatch();
+  const listener = jest.fn();
+  watch.device.onLeave(listener);
+
+  emit("change", "background");
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

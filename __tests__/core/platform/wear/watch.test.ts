@@ -19,8 +19,9 @@ async function afterNativeEvents(count, options = {}) {
   await runtime.session.start();
   for (let second = 0; second < count; second++) {
     const samples = packSamples(heldSecond(second * 1000));
+    wear.device.clockMs += 1000;
     wear.modules.monitor.emitSecond({
-      now: (second + 1) * 1000,
+      now: wear.device.now(),
       samples,
     });
     await promisesSettled();
