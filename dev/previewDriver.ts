@@ -12,8 +12,8 @@ import { storedAs } from "./sampleData";
 
 export const BEDTIME = new Date("2027-01-07T23:14:00Z");
 
-/** Longer than a double tap. */
-const BETWEEN_TAPS_MS = 400;
+/** Long enough for a destructive button to be ready. */
+const BETWEEN_TAPS_MS = 1000;
 
 /** Uses the preview as a person would, on a clock that moves only when told to. */
 export async function drivePreview(page: Page, language: Language) {
@@ -51,13 +51,13 @@ export async function drivePreview(page: Page, language: Language) {
     back: () => choose("Side button", "Go back"),
     wait: (seconds: number) => page.clock.runFor(seconds * 1000),
 
-    /** Waits for fonts and layout, which is reported a frame and a timer late. */
+    /** Waits for fonts, and for layout and scrolling, which are reported by timers. */
     async settle() {
       await page.mouse.move(0, 0);
       await page.evaluate(() => document.fonts.ready);
-      for (let pass = 0; pass < 2; pass++) {
+      for (let pass = 0; pass < 3; pass++) {
         await watch.scrollIntoViewIfNeeded();
-        await page.clock.runFor(1);
+        await page.clock.runFor(50);
       }
     },
 

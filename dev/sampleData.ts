@@ -11,7 +11,7 @@ import {
   ROUND_TARGET_SEC,
   type Session,
 } from "../src/models/Session";
-import { totalOf } from "../src/models/sessionStats";
+import { type Gap, totalOf } from "../src/models/sessionStats";
 import { DEFAULT_SETTINGS } from "../src/models/Settings";
 import { slotKey, SLOTS } from "../src/models/Slot";
 import { tuneTemplate } from "../src/models/tuning";
@@ -30,7 +30,7 @@ const FEEDBACK = [
 
 type Night = Pick<PastSession, "state" | "plannedRounds" | "thresholdSec"> & {
   matched: number[];
-};
+} & Partial<Record<Gap, number>>;
 
 const USUAL_NIGHTS: Night[] = [
   {
@@ -44,18 +44,21 @@ const USUAL_NIGHTS: Night[] = [
     plannedRounds: 3,
     thresholdSec: 30,
     matched: [64, 24],
+    silentSec: 75,
   },
   {
     state: "completed",
     plannedRounds: 6,
     thresholdSec: 60,
     matched: [388, 402, 290, 246, 180, 104],
+    restedSec: 410,
   },
   {
     state: "completed",
     plannedRounds: 3,
     thresholdSec: 30,
     matched: [0, 0, 0],
+    offWristSec: 1620,
   },
   { state: "ended_early", plannedRounds: 1, thresholdSec: 30, matched: [37] },
 ];

@@ -15,13 +15,7 @@ import {
 } from "../support/openApp";
 
 const startCapture = () =>
-  tap(
-    "I understand",
-    "Postures",
-    "Left side / right hand",
-    "Add template",
-    "Start",
-  );
+  tap("I understand", "Postures", "Left side / right hand", "Start");
 
 it("1. Start gating: a fresh install shows the notice, then a disabled Start with its hint", async () => {
   await openApp(new FakeWatch());
@@ -107,7 +101,7 @@ it("8. Plan completion: one round ends in a Summary of 1/1 and a completed sessi
   app.watch.motion.hold(WRISTS.other);
   await app.pass(600);
 
-  expect(screen.getByText("1/1")).toBeVisible();
+  expect(screen.getByText("1/1 rounds")).toBeVisible();
   expect(await app.saved("sessions")).toMatchObject([{ state: "completed" }]);
 });
 
@@ -124,22 +118,46 @@ it("9. Notifications denied: Settings shows haptic only, with a note", async () 
   ).toBeVisible();
 });
 
-it("10. Language switch: every screen after the notice turns Chinese without a restart", async () => {
-  const app = await openApp(watchWith({ sessions: [makeSession()] }));
-  const ENGLISH_ONLY = /^[^\p{Script=Han}]*[a-z][^\p{Script=Han}]*$/u;
-  const back = app.pressBack;
-  const untilReminder = () => app.pass(11);
-  const tours = [
-    [back, "姿势", "左侧卧 / 左手", "添加模板", back, back, back],
-    ["历史记录", "识别详情", back, back, "关于", back],
-    ["开始监测", untilReminder, "忽略", "结束", "结束", "完成", "设置"],
-  ];
-  await tap("Settings", "Language", "简体中文");
+describe("10. Language switch: without a restart, Chinese replaces the English", () => {
+  const SLOT = "左侧卧 / 左手";
+  const englishTexts = () =>
+    screen.queryAllByText(/^[^\p{Script=Han}]*[a-z][^\p{Script=Han}]*$/u);
 
-  for (const step of tours.flat()) {
-    await (typeof step === "string" ? tap(step) : step());
-    expect(screen.queryAllByText(ENGLISH_ONLY)).toHaveLength(0);
+  async function switchedToChinese() {
+    const app = await openApp(watchWith({ sessions: [makeSession()] }));
+    await tap("Settings", "Language", "简体中文");
+    await app.pressBack();
+    return app;
   }
+
+  it.each([
+    ["Home", []],
+    ["Postures", ["姿势"]],
+    ["Training", ["姿势", SLOT, "添加模板"]],
+    ["Session", ["开始监测"]],
+    ["Summary", ["开始监测", "结束", "结束"]],
+    ["History", ["历史记录"]],
+    ["a session's detail", ["历史记录", "已完成"]],
+    ["Diagnostics", ["历史记录", "识别详情"]],
+    ["Settings", ["设置"]],
+    ["About", ["关于"]],
+  ])("on %s", async (_, taps) => {
+    await switchedToChinese();
+
+    await tap(...taps);
+
+    expect(englishTexts()).toHaveLength(0);
+  });
+
+  it("on the reminder", async () => {
+    const app = await switchedToChinese();
+
+    await tap("开始监测");
+    await app.pass(11);
+
+    expect(screen.getByText("请调整姿势。")).toBeVisible();
+    expect(englishTexts()).toHaveLength(0);
+  });
 });
 
 it("11. Delete all data: the notice returns and History is empty", async () => {

@@ -1,3 +1,5 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
 import { WRISTS } from "../../dev/wrists";
 import { makeSession } from "../support/builders";
 import { watchWith } from "../support/launch";
@@ -72,4 +74,18 @@ describe("ticks cause", () => {
       expect(await commitsDuring(60, app)).toBe(0);
     },
   );
+});
+
+it("scrolling a list causes no commit", async () => {
+  const app = await openApp();
+  for (const item of screen.getAllByTestId("list-item")) {
+    fireEvent(item, "layout", { nativeEvent: { layout: { height: 52 } } });
+  }
+  app.commits = 0;
+
+  fireEvent.scroll(screen.getByText("Postures"), {
+    nativeEvent: { contentOffset: { y: 120 } },
+  });
+
+  expect(app.commits).toBe(0);
 });

@@ -38,7 +38,7 @@ describe("a session with the React tree unmounted and JS timers frozen", () => {
 
     await app.createActivity();
 
-    expect(screen.getByText("1 / 1 · 00:07")).toBeVisible();
+    expect(screen.getByText("1 / 1 · 0:07 in")).toBeVisible();
   });
 
   it("shows its waiting reminder to a new activity", async () => {
@@ -60,7 +60,7 @@ describe("a session with the React tree unmounted and JS timers frozen", () => {
 
 it("a capture finishes with the React tree unmounted, and a new activity can save it", async () => {
   const app = await openApp(watchWith({ templates: [] }));
-  await tap("Postures", "Right side / left hand", "Add template", "Start");
+  await tap("Postures", "Right side / left hand", "Start");
   app.destroyActivity();
   await app.pass(11);
 
@@ -80,7 +80,7 @@ it("a tick that was on its way as the wearer returned does not freeze the screen
     ticker.emit({ now: device.now(), worn: true, inFront: false }),
   );
 
-  expect(screen.getByText("1 / 3 · 00:01")).toBeVisible();
+  expect(screen.getByText("1 / 3 · 0:01 in")).toBeVisible();
 });
 
 describe("after the process is killed", () => {

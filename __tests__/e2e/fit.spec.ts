@@ -11,6 +11,11 @@ const SETUPS = [
   ["Square", "Normal"],
   ["Phone", "Normal"],
 ];
+/** The screens, by name, that must not scroll at each text size. */
+const ONE_SCREENFUL = {
+  Normal: /^(session|reminder|training|confirm|summary)/,
+  Largest: /^(session|reminder|training|confirm|summary(-long|-blind)?$)/,
+};
 const LANGUAGES = { en: "English", "zh-Hans": "Chinese" };
 
 for (const [language, languageName] of Object.entries(LANGUAGES)) {
@@ -34,12 +39,19 @@ for (const [language, languageName] of Object.entries(LANGUAGES)) {
         await restarted();
       }
 
-      async function look(name, key) {
-        await preview.text(key).scrollIntoViewIfNeeded();
+      async function look(name, key, values = {}) {
+        const oneScreenful =
+          ONE_SCREENFUL[textSize].test(name) && !name.endsWith("motion-off");
+        await preview.text(key, values).waitFor();
+        await preview.settle();
+        await preview.text(key, values).scrollIntoViewIfNeeded();
         await preview.settle();
         await preview.watch.screenshot({ path: `${folder}/${name}.png` });
         expect
-          .soft(await preview.watch.evaluate(fitProblems), name)
+          .soft(
+            await preview.watch.evaluate(fitProblems, { oneScreenful }),
+            name,
+          )
           .toEqual([]);
       }
 
@@ -55,6 +67,11 @@ for (const [problem, css] of [
   ["is a target under 48 dp", "button { min-height: 0 !important }"],
   ["is a target clipped by the bezel", "button { margin: 0 -20px !important }"],
   ["is clipped by the bezel", "h1 { translate: 50px }"],
+  ["breaks inside a word", "h1 { width: 20px }"],
+  [
+    "is cut where it rests",
+    "[data-testid=list-item] { transform: translateY(30px) !important; opacity: 1 !important }",
+  ],
   ["is under 12 sp", "h1 { font-size: 11px !important }"],
   ["has a contrast under 4.5:1", "h1 { color: #666 !important }"],
 ]) {

@@ -2,7 +2,7 @@
  * Lists what is too small, too faint, cut short or under the bezel on the
  * screen that the watch shows. It runs in the page, so it must stand alone.
  */
-export function fitProblems(screen) {
+export function fitProblems(screen, { oneScreenful = false } = {}) {
   const frame = screen.getBoundingClientRect();
   const isRound = getComputedStyle(screen).borderRadius === "50%";
   const middle = {
@@ -29,7 +29,10 @@ export function fitProblems(screen) {
   }
 
   /** Whether a box's outline fits once it is scrolled as near the middle as it goes. */
-  function fits(box, outline) {
+  function fits(element, box, outline) {
+    if (!scroller.contains(element)) {
+      return outline.every(isOnScreen);
+    }
     const wanted = scroller.scrollTop + (box.top + box.bottom) / 2 - middle.y;
     const reached = Math.max(
       0,
@@ -78,25 +81,62 @@ export function fitProblems(screen) {
     return [...range.getClientRects()];
   }
 
+  const textsOf = (element) =>
+    [...element.childNodes].filter((child) => child instanceof Text);
+
+  /** Words of either language, and numbers with their units. */
+  function unbreakables({ data }) {
+    const chinese = [
+      ...new Intl.Segmenter("zh", { granularity: "word" }).segment(data),
+    ].filter(({ segment }) => /\p{Script=Han}/u.test(segment));
+    const others = data.matchAll(
+      /\d+\s(s\b|min|round|reminder|[秒分轮次个])|[A-Za-z\d]+/g,
+    );
+    return [
+      ...chinese,
+      ...[...others].map(({ 0: segment, index }) => ({ segment, index })),
+    ];
+  }
+
+  // As the list stands now, a button that is still bright must be whole.
+  for (const element of shown("[data-testid=list-item] button *")) {
+    const { opacity } = getComputedStyle(
+      element.closest("[data-testid=list-item]"),
+    );
+    const isCut = ({ left, right, top, bottom }) =>
+      isOnScreen({ x: left, y: (top + bottom) / 2 }) !==
+      isOnScreen({ x: right, y: (top + bottom) / 2 });
+    if (
+      opacity > 0.65 &&
+      textsOf(element)
+        .flatMap((node) => linesOf(node))
+        .some(isCut)
+    ) {
+      problems.push(`"${element.textContent}" is cut where it rests`);
+    }
+  }
+
+  // The rest is checked at the full size that an item has in the middle.
+  const fullSize = document.head.appendChild(document.createElement("style"));
+  fullSize.textContent =
+    "[data-testid=list-item] { transform: none !important }";
+
   for (const element of shown("*")) {
     const style = getComputedStyle(element);
     const check = (isFine, problem) =>
       isFine || problems.push(`"${element.textContent}" ${problem}`);
 
-    if (element.matches("button, [role=radio]")) {
+    if (element.matches("button, [role=radio], [role=switch]")) {
       const box = element.getBoundingClientRect();
       check(box.width >= 48 && box.height >= 48, "is a target under 48 dp");
       check(
-        fits(box, outlineOf(box, style)),
+        fits(element, box, outlineOf(box, style)),
         "is a target clipped by the bezel",
       );
     }
-    for (const node of [...element.childNodes].filter(
-      (child) => child instanceof Text,
-    )) {
+    for (const node of textsOf(element)) {
       const contrast =
         luminance(style.color) / luminance(backgroundOf(element));
-      const words = [...node.data.matchAll(/[A-Za-z\d]+/g)];
       check(/Figtree|NotoSansSC/.test(style.fontFamily), "is in a system font");
       check(parseFloat(style.fontSize) >= 12, "is under 12 sp");
       check(
@@ -105,16 +145,15 @@ export function fitProblems(screen) {
       );
       check(element.scrollWidth <= element.clientWidth + 1, "is cut short");
       check(
-        linesOf(node).every((line) => fits(line, outlineOf(line))),
+        linesOf(node).every((line) => fits(element, line, outlineOf(line))),
         "is clipped by the bezel",
       );
-      check(
-        words.every(
-          ({ 0: word, index }) =>
-            linesOf(node, index, index + word.length).length === 1,
-        ),
-        "breaks inside a word",
-      );
+      for (const { segment, index } of unbreakables(node)) {
+        check(
+          linesOf(node, index, index + segment.length).length === 1,
+          `breaks inside a word: ${segment}`,
+        );
+      }
     }
   }
 
@@ -125,5 +164,9 @@ export function fitProblems(screen) {
   ) {
     problems.push("the screen scrolls with no indicator");
   }
+  if (scrolls && oneScreenful) {
+    problems.push("the screen is over one screenful");
+  }
+  fullSize.remove();
   return problems;
 }

@@ -6,17 +6,15 @@ import { sampleStores } from "../../dev/sampleData";
 test("a newcomer goes from the notice through training and a reminder to Summary", async ({
   page,
 }) => {
-  const { watch, wait, back, ...preview } = await drivePreview(page, "en");
+  const { watch, wait, ...preview } = await drivePreview(page, "en");
   const press = (name) => preview.press(watch.getByRole("button", { name }));
 
   await press("I understand");
-  await press("Postures");
+  await press("Train at least one posture");
   await press("Left side / left hand");
-  await press("Add template");
   await press("Start");
   await wait(11);
   await press("Save");
-  await back();
   await press("Start session");
   await wait(31);
   await press("False alarm");
@@ -84,4 +82,41 @@ test("a double click opens one screen, not two", async ({ page }) => {
   await text("settings.title").dblclick({ delay: 50 });
 
   await expect(watch.getByRole("heading")).toHaveText("Settings");
+});
+
+test("a choice opens with its selected row in the middle", async ({ page }) => {
+  const { launch, tap, settle, watch } = await drivePreview(page, "en");
+  await launch({}, { rounds: 5 });
+  await tap("settings.title");
+
+  await tap("settings.rounds");
+  await settle();
+
+  const middleOf = ({ y, height }) => y + height / 2;
+  const chosen = watch.getByRole("radio", { checked: true });
+  expect(middleOf(await chosen.boundingBox())).toBeCloseTo(
+    middleOf(await watch.boundingBox()),
+    -1,
+  );
+});
+
+test("at the largest text, Pause stays put whatever the dial says", async ({
+  page,
+}) => {
+  const { launch, tap, text, choose, wait } = await drivePreview(page, "en");
+  await launch(sampleStores.usual());
+  await choose("Text", "Largest");
+  await tap("home.start");
+  const atFirst = await text("session.pause").boundingBox();
+
+  for (const [wrist, shows] of [
+    ["Moving", "session.status.moving"],
+    ["Another pose", "missed.offer"],
+  ]) {
+    await choose("Wrist", wrist);
+    await wait(30);
+    await text(shows).waitFor();
+
+    expect(await text("session.pause").boundingBox()).toEqual(atFirst);
+  }
 });

@@ -1,11 +1,19 @@
+import { BEDTIME } from "../../dev/previewDriver";
 import { sampleStores, storedAs } from "../../dev/sampleData";
+import { WRISTS } from "../../dev/wrists";
+import {
+  makeRound,
+  makeSession,
+  makeTemplate,
+  numbered,
+} from "../support/builders";
 
 // Each walk opens screens in turn, and calls `look` with a name for the screen
 // and a text that shows it has opened.
 
 async function firstRun({ launch, look, tap, back }) {
   await launch({}, { disclaimerAccepted: false });
-  await look("notice", "notice.title");
+  await look("notice", "notice.purpose");
   await tap("notice.accept");
   await look("home-untrained", "home.trainFirst");
   await tap("history.title");
@@ -16,16 +24,18 @@ async function firstRun({ launch, look, tap, back }) {
 }
 
 async function training({ launch, look, tap, back, choose, wait }) {
-  await launch(sampleStores.usual());
+  await launch(sampleStores.usual(BEDTIME.getTime()));
   await tap("postures.title");
   await look("postures", "postures.untrained");
-  await tap("slots.right/right");
-  await look("slot-empty", "postures.empty");
+  await tap("slots.left/right");
+  await tap("postures.template", { number: 1 });
+  await tap("common.delete");
+  await look("slot-emptied", "postures.deleted", { left: 0 });
   await back();
   await tap("slots.left/left");
   await look("slot", "postures.add");
   await tap("postures.template", { number: 2 });
-  await look("delete-template", "common.delete");
+  await look("confirm-delete-template", "common.delete");
   await back();
   await tap("postures.add");
   await look("training", "training.instructions");
@@ -44,6 +54,11 @@ async function training({ launch, look, tap, back, choose, wait }) {
   await wait(11);
   await look("training-no-data", "training.tooLittleData");
   await choose("Wrist", "Pose 1");
+  await choose("Watch", "Taken off");
+  await tap("common.retry");
+  await wait(4);
+  await look("training-off-wrist", "training.offWrist");
+  await choose("Watch", "Worn");
   await tap("common.retry");
   await wait(11);
   await look("training-captured", "training.captured");
@@ -52,7 +67,7 @@ async function training({ launch, look, tap, back, choose, wait }) {
 }
 
 async function session({ launch, look, tap, back, choose, wait }) {
-  await launch(sampleStores.usual(), { rounds: 4 });
+  await launch(sampleStores.usual(BEDTIME.getTime()), { rounds: 4 });
   await look("home", "home.start");
   await tap("home.start");
   await wait(19);
@@ -81,18 +96,107 @@ async function session({ launch, look, tap, back, choose, wait }) {
   await look("reminder", "reminder.text");
   await tap("reminder.answers.false");
   await wait(1);
+  await look("session-same-pose", "acknowledge.samePose");
+  await wait(4);
   await look("session-reminded", "session.status.reminded");
   await tap("session.end");
-  await look("end-session", "session.endTitle");
   await wait(1);
+  await look("confirm-end", "session.endTitle");
   await tap("session.end");
   await look("summary", "summary.title.ended_early");
 }
 
+async function corrections({ launch, look, tap, choose, wait }) {
+  await launch(sampleStores.usual(BEDTIME.getTime()), { thresholdSec: 10 });
+  await choose("Wrist", "Another pose");
+  await tap("home.start");
+  await wait(30);
+  await look("session-offer", "missed.offer");
+  await choose("Wrist", "Moving");
+  await wait(1);
+  await look("session-offer-moving", "session.status.moving");
+  await tap("missed.offer");
+  await look("missed-pose", "missed.question");
+  await tap("postures.side.right");
+  await look("session-pose-added", "acknowledge.added");
+  await choose("Wrist", "Near Pose 1");
+  await wait(11);
+  await tap("reminder.answers.accurate");
+  await look("session-looser", "acknowledge.catchesMore");
+  await choose("Make fail", "Writes");
+  await wait(25);
+  await look("reminder-save-failed", "data.failed.save");
+  await tap("reminder.answers.false");
+  await look("session-hushed", "acknowledge.hushed");
+
+  await launch(sampleStores.fullest(), { thresholdSec: 60 });
+  await choose("Wrist", "Another pose");
+  await tap("home.start");
+  await look("session-one-minute", "session.status.noMatch");
+  await wait(30);
+  await tap("missed.offer");
+  await tap("postures.side.left");
+  await look("confirm-replace", "missed.replaceDetail");
+}
+
+async function nights({ launch, look, tap, back, choose, wait, page }) {
+  await launch(
+    storedAs({
+      templates: [makeTemplate({ gravityMean: WRISTS["left/left"].gravity })],
+    }),
+    { thresholdSec: 10 },
+  );
+  await tap("home.start");
+  await back();
+  await tap("settings.title");
+  await tap("settings.rounds");
+  await tap("common.rounds", { count: 4 });
+  await look("settings-next-session", "settings.nextSession");
+  await back();
+  await choose("Wrist", "Moving");
+  await tap("postures.title");
+  await tap("slots.left/left");
+  await tap("postures.template", { number: 1 });
+  await look("last-template", "postures.lastTemplate");
+  await choose("Wrist", "Pose 1");
+  await choose("App", "Not in front");
+  await wait(190);
+  await choose("App", "In front");
+  await look("reminder-old", "reminder.text");
+
+  const nowMs = await page.evaluate(() => Date.now());
+  const ago = (hours) => new Date(nowMs - hours * 3_600_000).toISOString();
+  const threeRounds = (stats) =>
+    numbered(3, (index) => makeRound({ index, ...stats }));
+  const unmatched = threeRounds({ matchedSec: 0, reminders: 0 });
+  for (const [name, night] of Object.entries({
+    long: { rounds: threeRounds({ matchedSec: 398, reminders: 13 }) },
+    blind: { rounds: unmatched, offWristSec: 1620 },
+    silent: { rounds: unmatched, silentSec: 1800 },
+    "nothing-matched": { rounds: unmatched },
+    "next-morning": {
+      rounds: threeRounds({}),
+      restedSec: 1300,
+      startedAt: ago(24),
+      lastActiveAt: ago(23),
+    },
+  })) {
+    const ended = makeSession({
+      summarySeen: false,
+      plannedRounds: 3,
+      lastActiveAt: ago(0),
+      ...night,
+    });
+    await launch(storedAs({ sessions: [ended] }));
+    await look(`summary-${name}`, "summary.done");
+  }
+}
+
 async function history({ launch, look, tap, press, back, watch }) {
-  await launch(sampleStores.usual());
+  await launch(sampleStores.usual(BEDTIME.getTime()));
   await tap("history.title");
-  await look("history", "history.showOlder");
+  await look("history", "history.aNight");
+  await look("history-rows", "history.outcome.interrupted");
   for (const [index, name] of [
     "four-rounds",
     "interrupted",
@@ -102,48 +206,45 @@ async function history({ launch, look, tap, press, back, watch }) {
   ].entries()) {
     await press(watch.getByRole("button").nth(index + 1));
     await look(`detail-${name}`, "history.chart");
+    await look(`detail-${name}-stats`, "stats.threshold");
     await back();
   }
   await tap("diagnostics.title");
   await look("diagnostics", "diagnostics.threshold");
   await back();
   await tap("history.clear");
-  await look("clear-history", "history.clearTitle");
+  await look("confirm-clear-history", "history.clearTitle");
 }
 
 async function settings({ launch, look, tap, back, choose }) {
   await launch({});
   await tap("settings.title");
+  await look("settings", "settings.threshold");
   await tap("settings.testAlert");
-  await look("settings", "settings.testAlertHelp");
+  await look("settings-quiet", "settings.quiet");
+  await look("settings-test-alert", "settings.testAlertHelp");
   for (const [name, row, title] of [
     ["threshold", "settings.threshold", "settings.threshold"],
     ["rounds", "settings.rounds", "settings.rounds"],
     ["alert-style", "settings.alertStyle", "settings.alertStyle"],
     ["language", "settings.language", "settings.language"],
-    ["reset-model", "settings.reset", "settings.resetTitle"],
-    ["delete-all", "data.deleteAll", "data.deleteAllTitle"],
+    ["confirm-reset", "settings.reset", "settings.resetTitle"],
+    ["confirm-delete-all", "data.deleteAll", "data.deleteAllTitle"],
   ]) {
     await tap(row);
     await look(name, title);
     await back();
   }
+  await tap("settings.reset");
+  await tap("settings.resetConfirm");
+  await look("settings-reset", "settings.resetDone");
   await choose("Notifications", "Denied");
   await look("settings-notifications-off", "access.notificationsOff");
   await tap("settings.alertStyle");
   await look("alert-style-notifications-off", "access.openSettings");
 }
 
-async function trouble({
-  launch,
-  look,
-  tap,
-  back,
-  choose,
-  wait,
-  restarted,
-  page,
-}) {
+async function trouble({ launch, look, tap, back, choose, restarted, page }) {
   await launch(sampleStores.fullest());
   await tap("postures.title");
   await tap("slots.right/right");
@@ -164,12 +265,11 @@ async function trouble({
   await look("summary-interrupted", "summary.interrupted");
   await choose("Make fail", "Writes");
   await tap("summary.done");
-  await look("save-failed", "data.saveFailed");
+  await look("save-failed", "data.failed.save");
   await tap("settings.title");
   await tap("data.deleteAll");
   await tap("common.delete");
-  await wait(5);
-  await look("notice-unsaved", "data.unsaved");
+  await look("notice-unsaved", "data.pending.erase");
 
   await launch(storedAs({ sessions: ["corrupt"] }));
   await tap("history.title");
@@ -179,6 +279,17 @@ async function trouble({
   await page.goto("/?unreadable");
   await restarted();
   await look("load-failed", "data.loadFailed");
+  await tap("common.retry");
+  await look("load-failed-again", "common.retryFailed");
 }
 
-export const WALKS = [firstRun, training, session, history, settings, trouble];
+export const WALKS = [
+  firstRun,
+  training,
+  session,
+  corrections,
+  nights,
+  history,
+  settings,
+  trouble,
+];

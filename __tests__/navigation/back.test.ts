@@ -38,7 +38,7 @@ describe.each([
     await app.pass(5);
     await tap("Back to session");
 
-    expect(screen.getByText("1 / 3 · 00:05")).toBeVisible();
+    expect(screen.getByText("1 / 3 · 0:05 in")).toBeVisible();
   });
 
   it("is Dismiss on a reminder", async () => {

@@ -4,11 +4,9 @@ import { storedAs } from "../../dev/sampleData";
 import { FakeWatch } from "../../dev/watch.fake";
 import { WRISTS } from "../../dev/wrists";
 import { startRuntime } from "../../src/app/startRuntime";
+import { waitingReminderAtom } from "../../src/atoms/reminderAtoms";
 import { ENTITY_KEYS } from "../../src/core/storage/format";
-import {
-  liveSessionAtom,
-  waitingReminderAtom,
-} from "../../src/features/session/atoms";
+import { liveSessionAtom } from "../../src/features/session/atoms";
 import { DEFAULT_SETTINGS } from "../../src/models/Settings";
 import { makeTemplate } from "./builders";
 

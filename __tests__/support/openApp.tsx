@@ -24,8 +24,12 @@ export const happen = (action) =>
 
 export const button = (name) => screen.getByRole("button", { name });
 
+/** A wearer sees no word joiner, and one kind of space. */
+export const asRead = (text) =>
+  text.replaceAll("\u2060", "").replace(/\s+/g, " ");
+
 export const tapAtOnce = (text) =>
-  happen(() => fireEvent.press(screen.getByText(text)));
+  happen(() => fireEvent.press(screen.getByText(text, { normalizer: asRead })));
 
 /** Lets JS timers run, while the watch's own clock stands still. */
 export const wait = (ms) => happen(() => jest.advanceTimersByTime(ms));
@@ -107,3 +111,7 @@ export async function openAtReminder(watch = watchWith()) {
   await app.pass(11);
   return app;
 }
+
+/** The texts on screen that match, from top to bottom. */
+export const textsLike = (pattern) =>
+  screen.getAllByText(pattern).map(({ props }) => asRead(props.children));

@@ -9,7 +9,7 @@ const sessionsOn = (day) => [
   makeSession({ startedAt: januaryAt(day, 22, 31).toISOString() }),
 ];
 
-beforeEach(() => jest.setSystemTime(januaryAt(7, 23, 14)));
+beforeEach(() => jest.setSystemTime(januaryAt(14, 23, 14)));
 
 it("a change of the system's language is followed on return", async () => {
   const app = await openApp();
@@ -25,12 +25,16 @@ it("labels for a screen reader follow the language", async () => {
 
   await tap("开始监测");
 
-  expect(screen.getByLabelText("第 1 轮，共 3 轮，已进行 00:00")).toBeVisible();
+  expect(screen.getByLabelText("第 1 轮，共 3 轮，已进行 0:00")).toBeVisible();
 });
 
 it.each([
-  ["Today, 22:31", "en", 7, "History"],
-  ["Jan 5, 22:31", "en", 5, "History"],
+  ["Today, 22:31", "en", 14, "History"],
+  ["Fri, 22:31", "en", 8, "History"],
+  ["Jan 7, 22:31", "en", 7, "History"],
+  ["Dec 31, 2026, 22:31", "en", 0, "History"],
+  ["Jan 15, 22:31", "en", 15, "History"],
+  ["周三 22:31", "zh-Hans", 13, "历史记录"],
   ["1月5日 22:31", "zh-Hans", 5, "历史记录"],
 ])("a session is dated %s in %s", async (text, locale, day, history) => {
   await openApp(watchWith({ settings: { locale }, sessions: sessionsOn(day) }));
@@ -53,7 +57,7 @@ describe("the time of day", () => {
   it("is right as soon as the watch wakes", async () => {
     const app = await openApp();
 
-    jest.setSystemTime(januaryAt(8, 0, 5));
+    jest.setSystemTime(januaryAt(15, 0, 5));
     await app.comeBack();
 
     expect(screen.getByText("00:05")).toBeVisible();

@@ -1,13 +1,12 @@
 import { atom, useAtomValue } from "jotai";
 
+import { waitingReminderAtom } from "../../src/atoms/reminderAtoms";
 import { settingsAtom } from "../../src/atoms/settingsAtoms";
 import { loadStatusAtom } from "../../src/atoms/storageStatusAtoms";
 import type { Store } from "../../src/atoms/store";
 import { templatesAtom } from "../../src/atoms/templateAtoms";
-import {
-  liveSessionAtom,
-  waitingReminderAtom,
-} from "../../src/features/session/atoms";
+import { liveSessionAtom } from "../../src/features/session/atoms";
+import { totalOf } from "../../src/models/sessionStats";
 
 const nextStepAtom = atom((get) => {
   if (get(loadStatusAtom) === "failed") {
@@ -17,13 +16,19 @@ const nextStepAtom = atom((get) => {
     return "Scroll down on the watch and accept the notice.";
   }
   if (get(waitingReminderAtom)) {
-    return "Answer the reminder. That tunes the template.";
+    return "Answer the reminder. “False alarm” also hushes a wrist that is only Near Pose 1.";
   }
-  if (get(liveSessionAtom)) {
-    return "A running session reminds a wrist that stays in a trained pose. Raise the speed to get there sooner.";
+  const live = get(liveSessionAtom);
+  if (live?.missed.offer) {
+    return "Tap “Missed a pose?” and say how you lay. That pose then reminds too.";
+  }
+  if (live) {
+    return totalOf(live.record, "reminders") === 0
+      ? "A running session reminds a wrist that stays in a trained pose. Raise the speed to get there sooner."
+      : "Now try a pose that it misses: choose Another pose, and wait 30 s.";
   }
   return get(templatesAtom).length === 0
-    ? "Teach it a pose: open Postures, pick a slot, add a template and save it."
+    ? "Teach it a pose: tap “Train at least one posture”, pick one, then Start and Save."
     : "Start a session from the first screen.";
 });
 

@@ -8,6 +8,7 @@ import { DISPLAYS, type Scene } from "./scene";
 
 const WRIST_OPTIONS = {
   "Pose 1": "left/left",
+  "Near Pose 1": "nearLeftLeft",
   "Pose 2": "left/right",
   "Pose 3": "right/left",
   "Pose 4": "right/right",

@@ -15,13 +15,13 @@ export function WatchFrame({ scene, device, children }: Props) {
   const { round, ...size } = scene.display;
   const pressedAt = useRef({ x: 0, y: 0 });
 
-  // A browser ends a swipe or a long press with a click. Android does not.
-  function dropClickAfterGesture(event: MouseEvent) {
+  // A browser ends a swipe with a click. Android does not.
+  function dropClickAfterSwipe(event: MouseEvent) {
     const { x, y } = pressedAt.current;
     const wasDragged =
       event.detail > 0 &&
       Math.hypot(event.clientX - x, event.clientY - y) > TAP_SLOP_PX;
-    if (wasDragged || !(event.target as Element).checkVisibility()) {
+    if (wasDragged) {
       event.stopPropagation();
     }
   }
@@ -35,7 +35,7 @@ export function WatchFrame({ scene, device, children }: Props) {
         onPointerDownCapture={({ clientX: x, clientY: y }) => {
           pressedAt.current = { x, y };
         }}
-        onClickCapture={dropClickAfterGesture}
+        onClickCapture={dropClickAfterSwipe}
       >
         {children}
         {!device.inFront && (

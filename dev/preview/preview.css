@@ -55,7 +55,7 @@ main {
   text-align: center;
 }
 .stage .next-step {
-  min-height: 42px;
+  min-height: 63px;
   max-width: 320px;
   color: #ffb870;
   font-size: 15px;
@@ -80,14 +80,9 @@ main {
   border-radius: 50%;
 }
 
-/* Wear OS's largest font setting. Browsers have none, so this enlarges each text. */
-.large-text [dir="auto"] {
+/* Wear OS's largest font setting. Browsers have none, so this enlarges each text that would grow. */
+.large-text [dir="auto"]:not([data-testid="fixed-size"]) {
   zoom: 1.3;
-}
-
-/* Session's count sets allowFontScaling to false. */
-.large-text [aria-valuetext] [dir="auto"]:first-child {
-  zoom: 1;
 }
 
 .screen-off {

@@ -10,7 +10,7 @@ const NOTO = "node_modules/@expo-google-fonts/noto-sans-sc";
 const ASSETS = "android/app/src/main/assets";
 
 /** What numbers, dates and times add to the catalogue's own characters. */
-const FORMATTED = "0123456789./:· 月日上下午";
+const FORMATTED = "0123456789./:· 年月日上下午周一二三四五六";
 
 for (const [source, weight] of [
   ["400Regular", "Regular"],

@@ -6,8 +6,10 @@ import { BEDTIME, drivePreview } from "../previewDriver";
 import { sampleStores } from "../sampleData";
 
 test("draw docs/screens.png", async ({ page }) => {
-  const { launch, tap, text, back, choose, wait, settle, watch } =
-    await drivePreview(page, "en");
+  const { launch, tap, text, choose, wait, settle, watch } = await drivePreview(
+    page,
+    "en",
+  );
   const pictures: string[] = [];
 
   async function shoot(key: ParseKeys) {
@@ -20,35 +22,33 @@ test("draw docs/screens.png", async ({ page }) => {
   }
 
   const stored = sampleStores.usual(BEDTIME.getTime());
-  await launch(stored, { rounds: 4 });
+  await launch(stored, { rounds: 2 });
   await shoot("home.start");
   await tap("postures.title");
-  await shoot("slots.left/right");
   await tap("slots.left/right");
   await tap("postures.add");
-  await tap("training.start");
-  await wait(8);
-  await shoot("training.holdStill");
+  await shoot("training.instructions");
 
-  await launch(stored, { rounds: 4 });
+  await launch(stored, { rounds: 2 });
   await choose("Wrist", "Another pose");
   await tap("home.start");
-  await wait(773);
-  await choose("Wrist", "Pose 1");
+  await wait(240);
+  await shoot("missed.offer");
+  await tap("missed.offer");
+  await shoot("missed.question");
+  await tap("postures.side.left");
   await wait(19);
   await shoot("session.status.matching");
   await wait(12);
   await shoot("reminder.text");
-
-  await launch(stored);
+  await tap("reminder.answers.accurate");
+  await wait(90);
+  await choose("Wrist", "Moving");
+  await wait(900);
+  await shoot("summary.done");
+  await tap("summary.done");
   await tap("history.title");
-  await shoot("diagnostics.title");
-  await tap("history.outcome.completed");
-  await shoot("history.chart");
-  await back();
-  await back();
-  await tap("settings.title");
-  await shoot("settings.rounds");
+  await shoot("history.aNight");
 
   await page.setContent(`
     <style>

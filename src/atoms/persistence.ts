@@ -75,7 +75,7 @@ export function createPersistence(
     );
   }
 
-  /** Reads all keys or none, and sets the load status. */
+  /** Reads all keys or none, and resolves to whether the data is open. */
   async function load() {
     const reading = Promise.all([
       read("settings", settingsSchema),
@@ -88,11 +88,11 @@ export function createPersistence(
       .catch(() => null);
     // Another Retry, or Delete all data, came first.
     if (isReady()) {
-      return;
+      return true;
     }
     if (!entities) {
       store.set(loadStatusAtom, "failed");
-      return;
+      return false;
     }
     const [settings, templates, sessions, events] = entities;
     store.set(settingsAtom, settings.records[0] ?? DEFAULT_SETTINGS);
@@ -105,6 +105,7 @@ export function createPersistence(
       entities.some((entity) => entity.someUnreadable),
     );
     store.set(loadStatusAtom, "ready");
+    return true;
   }
 
   function wipe() {

@@ -28,12 +28,12 @@ export interface Services {
   };
   training: {
     start(slot: Slot): Promise<void>;
-    save(): { id: string; nearDuplicate: boolean } | null;
+    save(): { nearDuplicate: boolean } | null;
     discard(): void;
   };
   data: {
-    retryLoad(): Promise<void>;
-    /** Resolves to whether storage now holds all that the app shows. */
+    /** These two resolve to whether they worked. */
+    retryLoad(): Promise<boolean>;
     saveNow(): Promise<boolean>;
     deleteTemplate(id: string): void;
     resetModel(): void;

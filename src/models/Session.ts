@@ -3,8 +3,7 @@ import * as v from "valibot";
 import { countField, idField, numberField, timeField } from "./fields";
 import { settingsSchema } from "./Settings";
 
-export const ROUND_MINUTES = 10;
-export const ROUND_TARGET_SEC = ROUND_MINUTES * 60;
+export const ROUND_TARGET_SEC = 600;
 
 /** A session that stands paused for longer is over. */
 export const MAX_PAUSE_SEC = 3600;

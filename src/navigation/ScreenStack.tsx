@@ -18,6 +18,8 @@ import { PosturesScreen } from "../features/postures/screens/PosturesScreen";
 import { SlotScreen } from "../features/postures/screens/SlotScreen";
 import { TrainingScreen } from "../features/postures/screens/TrainingScreen";
 import { EndSessionScreen } from "../features/session/screens/EndSessionScreen";
+import { MissedPoseScreen } from "../features/session/screens/MissedPoseScreen";
+import { ReplaceTemplateScreen } from "../features/session/screens/ReplaceTemplateScreen";
 import { SessionScreen } from "../features/session/screens/SessionScreen";
 import { SummaryScreen } from "../features/session/screens/SummaryScreen";
 import { AboutScreen } from "../features/settings/screens/AboutScreen";
@@ -77,6 +79,8 @@ const mainScreens = (
 
     <Screen name="Session" component={SessionScreen} />
     <Screen name="EndSession" component={EndSessionScreen} />
+    <Screen name="MissedPose" component={MissedPoseScreen} />
+    <Screen name="ReplaceTemplate" component={ReplaceTemplateScreen} />
     <Screen name="Summary" component={SummaryScreen} />
 
     <Screen name="History" component={HistoryScreen} />

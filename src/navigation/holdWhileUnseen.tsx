@@ -2,10 +2,10 @@ import type { NavigationProp } from "@react-navigation/native";
 import { Provider, useStore } from "jotai";
 import { type PropsWithChildren, useState } from "react";
 
+import { overlayAtom } from "../atoms/reminderAtoms";
 import { useServices } from "../atoms/servicesAtom";
 import type { Store } from "../atoms/store";
 import type { Unsubscribe } from "../core/platform/types";
-import { waitingReminderAtom } from "../features/session/atoms";
 import type { Routes } from "./types";
 
 // Ticks change atoms all night. Every screen reads atoms through these two
@@ -57,10 +57,10 @@ export function HoldWhileCovered({ navigation, children }: Props) {
   const store = useStore();
   const [held] = useState(() =>
     holdWhileUnseen(store, {
-      isSeen: () => navigation.isFocused() && !store.get(waitingReminderAtom),
+      isSeen: () => navigation.isFocused() && !store.get(overlayAtom),
       comebacks: [
         (listener) => navigation.addListener("focus", listener),
-        (listener) => store.sub(waitingReminderAtom, listener),
+        (listener) => store.sub(overlayAtom, listener),
       ],
     }),
   );

@@ -3,10 +3,10 @@ import { atom, useAtomValue } from "jotai";
 import { useEffect } from "react";
 
 import { hasLiveSessionAtom, pastSessionsAtom } from "../atoms/historyAtoms";
+import { lastAnsweredAtom } from "../atoms/reminderAtoms";
 import { settingsAtom } from "../atoms/settingsAtoms";
 import type { Store } from "../atoms/store";
 import { trainingAtom } from "../features/postures/atoms";
-import { lastAnsweredAtom } from "../features/session/atoms";
 import type { Slot } from "../models/Slot";
 import type { Routes } from "./types";
 
@@ -24,6 +24,10 @@ const summaryStack = (sessionId: string) => ({
 const trainingStack = (slot: Slot) => ({
   routes: [route("Home"), route("Postures"), route("Training", { slot })],
 });
+
+/** A pose stays put while the wearer chooses, even if the plan ends meanwhile. */
+const isAddingPose = ({ name }: { name: string }) =>
+  name === "MissedPose" || name === "ReplaceTemplate";
 
 const unseenSummaryIdAtom = atom((get) => {
   const last = get(pastSessionsAtom).at(-1);
@@ -63,7 +67,14 @@ export function useFollowSession(navigation: NavigationContainerRef<Routes>) {
   useEffect(
     function sessionEnded() {
       if (summaryId) {
-        navigation.reset(summaryStack(summaryId));
+        const open =
+          navigation.getRootState()?.routes.filter(isAddingPose) ?? [];
+        navigation.reset({
+          routes: [
+            ...summaryStack(summaryId).routes,
+            ...open.map(({ key, name, params }) => ({ key, name, params })),
+          ],
+        });
       }
     },
     [summaryId, navigation],

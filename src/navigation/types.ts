@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { Pose } from "../models/PostureTemplate";
 import type { Slot } from "../models/Slot";
 
 export type Routes = {
@@ -8,13 +9,15 @@ export type Routes = {
   Home: undefined;
   SensorsFailed: undefined;
 
-  Postures: { nearDuplicateId?: string } | undefined;
-  Slot: { slot: Slot; listOnly?: boolean };
-  DeleteTemplate: { id: string; number: number };
+  Postures: { savedIn?: Slot; outcome?: "nearDuplicate" } | undefined;
+  Slot: { slot: Slot; listOnly?: boolean; outcome?: { deleted: number } };
+  DeleteTemplate: { slot: Slot; id: string; number: number };
   Training: { slot: Slot };
 
   Session: undefined;
   EndSession: undefined;
+  MissedPose: { pose: Pose };
+  ReplaceTemplate: { pose: Pose; slot: Slot; id: string; number: number };
   Summary: { sessionId: string };
 
   History: undefined;
@@ -22,7 +25,7 @@ export type Routes = {
   Diagnostics: undefined;
   ClearHistory: undefined;
 
-  Settings: undefined;
+  Settings: { outcome?: "modelReset" } | undefined;
   Threshold: undefined;
   Rounds: undefined;
   AlertStyle: undefined;

@@ -3,8 +3,8 @@ import { useStore } from "jotai";
 import { useCallback, useEffect, useRef } from "react";
 import { usePanGesture } from "react-native-gesture-handler";
 
+import { overlayAtom } from "../atoms/reminderAtoms";
 import { useServices } from "../atoms/servicesAtom";
-import { waitingReminderAtom } from "../features/session/atoms";
 import type { Routes } from "./types";
 
 /** Android's touch slop. Any later, and a list would claim a slanted swipe first. */
@@ -31,7 +31,7 @@ export function useBackGesture(navigation: NavigationContainerRef<Routes>) {
       }
       last.current = { source, now };
 
-      const reminder = store.get(waitingReminderAtom);
+      const reminder = store.get(overlayAtom);
       if (reminder) {
         reminders.answer(reminder.id, "dismiss");
       } else if (navigation.canGoBack()) {

@@ -9,20 +9,23 @@ interface Props {
   kind: AccessKind;
 }
 
-/** Says that a permission is off, and leads to where it is turned on. */
 export function AccessOff({ kind }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Note icon={kind === "motion" ? "alert" : "bellOff"}>
+      {t(`access.${kind}Off`)}
+    </Note>
+  );
+}
+
+export function OpenSystemSettings() {
   const { t } = useTranslation();
   const { device } = useServices();
   return (
-    <>
-      <Note icon={kind === "motion" ? "alert" : "bellOff"}>
-        {t(`access.${kind}Off`)}
-      </Note>
-      <Button
-        label={t("access.openSettings")}
-        tone="neutral"
-        onPress={() => device.openSystemSettings()}
-      />
-    </>
+    <Button
+      label={t("access.openSettings")}
+      tone="neutral"
+      onPress={() => device.openSystemSettings()}
+    />
   );
 }

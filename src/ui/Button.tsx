@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
@@ -11,6 +12,7 @@ const TONES = {
   primary: { fill: "primary", ink: "onPrimary" },
   reminder: { fill: "tertiary", ink: "onTertiary" },
   destructive: { fill: "error", ink: "onError" },
+  tonal: { fill: "primaryContainer", ink: "onSurface" },
   neutral: { fill: "surfaceVariant", ink: "onSurface" },
   quiet: { fill: "surface", ink: "onSurfaceVariant" },
   disabled: { fill: "surface", ink: "onSurfaceDisabled" },
@@ -18,21 +20,27 @@ const TONES = {
 
 interface Props {
   label: string;
+  /** A second, smaller line. */
+  detail?: string;
   onPress: () => void;
   icon?: IconName;
   tone?: Exclude<keyof typeof TONES, "disabled">;
   /** "edge" follows the bottom of the bezel; "compact" shares a `ButtonRow`. */
   shape?: "pill" | "edge" | "compact";
   disabled?: boolean;
+  /** Drawn behind the label. */
+  backdrop?: ReactNode;
 }
 
 export function Button({
   label,
+  detail,
   onPress,
   icon,
   tone = "primary",
   shape = "pill",
   disabled = false,
+  backdrop,
 }: Props) {
   const { isRound } = useScreenShape();
   const { fill, ink } = TONES[disabled ? "disabled" : tone];
@@ -50,16 +58,24 @@ export function Button({
         shape === "edge" && isRound && styles.edge,
       ]}
     >
-      <View style={isCompact ? styles.stacked : styles.inline}>
-        {icon && <Icon name={icon} color={ink} size={18} />}
-        <Text
-          variant={isCompact && icon ? "labelMedium" : "titleSmall"}
-          color={ink}
-          centered
-        >
-          {label}
-        </Text>
-      </View>
+      <>
+        {backdrop}
+        <View style={isCompact ? styles.stacked : styles.inline}>
+          {icon && <Icon name={icon} color={ink} size={18} />}
+          <Text
+            variant={isCompact && icon ? "labelMedium" : "titleSmall"}
+            color={ink}
+            centered
+          >
+            {label}
+          </Text>
+        </View>
+        {detail && (
+          <Text variant="bodySmall" color={ink} centered>
+            {detail}
+          </Text>
+        )}
+      </>
     </Touchable>
   );
 }
@@ -69,10 +85,10 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     justifyContent: "center",
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 1,
     borderRadius: sizes.target / 2,
   },
-  compact: { flexGrow: 1, minWidth: "46%", paddingHorizontal: 2 },
+  compact: { flex: 1, paddingHorizontal: 0, borderRadius: sizes.cardRadius },
   edge: {
     alignSelf: "center",
     minWidth: "64%",

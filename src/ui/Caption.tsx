@@ -18,5 +18,5 @@ export function Caption({ children, color = "onSurfaceVariant" }: Props) {
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: spacing.sm },
+  caption: { paddingHorizontal: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 
 import { Scroller } from "./Scroller";
 import { spacing } from "./spacing";
@@ -11,29 +11,31 @@ interface Props {
   actions?: ReactNode;
 }
 
-/** One screenful, which scrolls only when large text no longer fits. */
+/** One screenful. Its buttons never move, and what is above them scrolls if it must. */
 export function FixedScreen({ children, actions }: Props) {
-  const { height, endMargin } = useScreenShape();
-  const [overflows, setOverflows] = useState(false);
-  const roomToScroll = { paddingTop: endMargin / 3, paddingBottom: endMargin };
+  const { width, height, sideMargin, topMargin } = useScreenShape();
+  const [offset] = useState(() => new Animated.Value(0));
+  const footer = (
+    <View style={[styles.actions, { paddingHorizontal: sideMargin }]}>
+      {actions}
+    </View>
+  );
 
   return (
-    <Scroller contentStyle={[styles.centered, overflows && roomToScroll]}>
-      <View
-        style={[styles.face, { minHeight: height }]}
-        onLayout={({ nativeEvent }) =>
-          setOverflows(nativeEvent.layout.height > height + 1)
-        }
+    <View style={[styles.screen, { width, height }]}>
+      <Scroller
+        offset={offset}
+        footer={footer}
+        contentStyle={[styles.body, { paddingTop: topMargin }]}
       >
-        <View style={[styles.centered, styles.body]}>{children}</View>
-        {actions}
-      </View>
-    </Scroller>
+        {children}
+      </Scroller>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  centered: { flexGrow: 1, justifyContent: "center" },
-  face: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: 6 },
-  body: { alignItems: "center", gap: 2 },
+  screen: { margin: "auto" },
+  body: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  actions: { gap: spacing.xs, paddingTop: 3, paddingBottom: 5 },
 });

@@ -1,13 +1,11 @@
-import { Children, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { Caption } from "./Caption";
 import { FixedScreen } from "./FixedScreen";
 import { Icon, type IconName } from "./Icon";
+import { Ornament } from "./Ornament";
 import type { Color } from "./theme";
 import { Title } from "./Title";
-
-/** The icon takes the room that 0, 1 or 2 buttons leave. */
-const ICON_SIZES = [44, 32, 22];
 
 interface Props {
   icon: IconName;
@@ -27,11 +25,9 @@ export function MessageScreen({
 }: Props) {
   return (
     <FixedScreen actions={children}>
-      <Icon
-        name={icon}
-        color={iconColor}
-        size={ICON_SIZES[Children.toArray(children).length]}
-      />
+      <Ornament maxSize={36}>
+        {(size) => <Icon name={icon} color={iconColor} size={size} />}
+      </Ornament>
       <Title>{title}</Title>
       {detail && <Caption>{detail}</Caption>}
     </FixedScreen>

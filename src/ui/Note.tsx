@@ -3,18 +3,20 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import { spacing } from "./spacing";
 import { Text } from "./Text";
+import type { Color } from "./theme";
 
 interface Props {
   children: string;
   icon?: IconName;
+  color?: Color;
 }
 
 /** A line in a list that the wearer should not miss. */
-export function Note({ children, icon = "info" }: Props) {
+export function Note({ children, icon = "info", color = "tertiary" }: Props) {
   return (
     <View accessible role="alert" style={styles.note}>
-      <Icon name={icon} color="tertiary" size={16} />
-      <Text variant="bodySmall" color="tertiary">
+      <Icon name={icon} color={color} size={16} />
+      <Text variant="bodySmall" color={color}>
         {children}
       </Text>
     </View>

@@ -10,9 +10,10 @@ import { Touchable } from "./Touchable";
 interface Props extends AccessibilityProps {
   title: string;
   onPress: () => void;
+  onLongPress?: () => void;
   detail?: string;
   detailColor?: Color;
-  footnote?: string;
+  footnotes?: string[];
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -26,21 +27,20 @@ export function Row({
   onPress,
   detail,
   detailColor = "onSurfaceVariant",
-  footnote,
+  footnotes = [],
   icon,
   leading,
   trailing,
   highlighted = false,
   destructive = false,
   disabled = false,
-  ...accessibility
+  ...touchable
 }: Props) {
   const titleColor = destructive ? "error" : "onSurface";
 
   return (
     <Touchable
-      {...accessibility}
-
+      {...touchable}
       disabled={disabled}
       onPress={onPress}
       style={[styles.row, highlighted && styles.highlighted]}
@@ -60,11 +60,11 @@ export function Row({
               {detail}
             </Text>
           )}
-          {footnote && (
-            <Text variant="bodySmall" color="onSurfaceVariant">
+          {footnotes.map((footnote) => (
+            <Text key={footnote} variant="bodySmall" color="onSurfaceVariant">
               {footnote}
             </Text>
-          )}
+          ))}
         </View>
         {trailing}
       </View>

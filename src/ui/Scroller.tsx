@@ -1,6 +1,7 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, type Ref, useMemo, useState } from "react";
 import {
   Animated,
+  type ScrollView,
   type StyleProp,
   StyleSheet,
   View,
@@ -13,13 +14,23 @@ import { useScreenShape } from "./useScreenShape";
 interface Props {
   children: ReactNode;
   contentStyle: StyleProp<ViewStyle>;
+  /** Follows how far it is scrolled, on the native driver. */
+  offset: Animated.Value;
+  /** Stays put beneath what scrolls. */
+  footer?: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 /** A centred column that scrolls, with an indicator, when it does not fit. */
-export function Scroller({ children, contentStyle }: Props) {
+export function Scroller({
+  children,
+  contentStyle,
+  offset,
+  footer,
+  ref,
+}: Props) {
   const { width, sideMargin } = useScreenShape();
-  const [offset] = useState(() => new Animated.Value(0));
-  // Session renders every second, and each new event is attached natively.
+  // A capture renders every second, and each new event is attached natively.
   const trackOffset = useMemo(
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { y: offset } } }], {
@@ -33,6 +44,7 @@ export function Scroller({ children, contentStyle }: Props) {
   return (
     <View style={styles.screen}>
       <Animated.ScrollView
+        ref={ref}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={trackOffset}
@@ -48,6 +60,7 @@ export function Scroller({ children, contentStyle }: Props) {
       >
         {children}
       </Animated.ScrollView>
+      {footer}
       {contentHeight > viewportHeight + 1 && (
         <ScrollIndicator
           offset={offset}

@@ -2,22 +2,20 @@ import { StyleSheet, View } from "react-native";
 
 import { ProgressBar } from "./ProgressBar";
 import { spacing } from "./spacing";
-import type { Color } from "./theme";
 
 interface Props {
   /** How full each segment is, from 0 to 1. */
   fills: number[];
-  color: Color;
 }
 
-export function Segments({ fills, color }: Props) {
+export function Segments({ fills }: Props) {
   return (
     <View aria-hidden style={styles.segments}>
       {fills.map((fill, index) => (
         <ProgressBar
           key={index}
           fill={fill}
-          color={color}
+          color="primary"
           width={18}
           height={5}
         />

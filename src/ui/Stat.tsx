@@ -28,7 +28,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: spacing.sm,
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.sm,
   },
-  value: { flexShrink: 0 },
+  value: { marginLeft: "auto" },
 });

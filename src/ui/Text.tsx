@@ -9,17 +9,23 @@ interface Props extends TextProps {
   variant: TextVariant;
   color?: Color;
   centered?: boolean;
+  /** Ignores the system's text size: for what is large already, or has no room to grow. */
+  fixedSize?: boolean;
 }
+
+const FIXED_SIZE = { allowFontScaling: false, testID: "fixed-size" };
 
 export function Text({
   color = "onSurface",
   centered = false,
+  fixedSize = false,
   style,
   ...rest
 }: Props) {
   return (
     <PaperText
       {...rest}
+      {...(fixedSize && FIXED_SIZE)}
       style={[
         styles.text,
         { color: colors[color] },

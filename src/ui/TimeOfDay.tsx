@@ -1,10 +1,15 @@
 import { useAtomValue } from "jotai";
 
 import { clockAtom } from "../atoms/clockAtom";
-import { Caption } from "./Caption";
 import { useTimeFormat } from "./dateFormats";
+import { Text } from "./Text";
 
 export function TimeOfDay() {
   const timeOfDay = useTimeFormat();
-  return <Caption>{timeOfDay(new Date(useAtomValue(clockAtom)))}</Caption>;
+  const now = new Date(useAtomValue(clockAtom));
+  return (
+    <Text variant="bodySmall" color="onSurfaceVariant" centered fixedSize>
+      {timeOfDay(now)}
+    </Text>
+  );
 }

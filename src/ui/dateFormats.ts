@@ -1,46 +1,63 @@
-import { useMemo } from "react";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
+import { clockAtom } from "../atoms/clockAtom";
 import { useServices } from "../atoms/servicesAtom";
+import { dayNumber } from "../core/calendar";
+
+const STYLES = {
+  twelveHour: { hour: "numeric", minute: "2-digit", hour12: true },
+  initial: { weekday: "narrow" },
+  weekday: { weekday: "short" },
+  day: { day: "numeric", month: "short" },
+  dayAndYear: { day: "numeric", month: "short", year: "numeric" },
+} as const;
+
+/** A formatter is slow to make, so each is made once, when first needed. */
+const formatters: Record<string, Intl.DateTimeFormat> = {};
+
+export function formatDate(
+  date: Date,
+  style: keyof typeof STYLES,
+  language: string,
+): string {
+  const formatter = (formatters[`${language} ${style}`] ??=
+    new Intl.DateTimeFormat(language, STYLES[style]));
+  return formatter.format(date);
+}
 
 /** Formats a time in the app's language, on the watch's 12- or 24-hour clock. */
 export function useTimeFormat(): (date: Date) => string {
   const { language } = useTranslation().i18n;
   const is24Hour = useServices().device.uses24HourClock();
 
-  return useMemo(() => {
-    if (is24Hour) {
-      // Intl's 24-hour clock reads "24:05" after midnight on some engines.
-      return (date) => date.toTimeString().slice(0, "hh:mm".length);
-    }
-    const times = new Intl.DateTimeFormat(language, {
-      hour: "numeric",
-      minute: "2-digit",
-      hour12: true,
-    });
-    return (date) => times.format(date);
-  }, [language, is24Hour]);
+  // Intl's 24-hour clock reads "24:05" after midnight on some engines.
+  return (date) =>
+    is24Hour
+      ? date.toTimeString().slice(0, "hh:mm".length)
+      : formatDate(date, "twelveHour", language);
 }
 
-/** Formats a stored time with its day, as in "Today, 22:31". */
+/** Formats a stored time with its day: "Today", "Tue", "Jan 5" or "Jan 5, 2026". */
 export function useDayAndTimeFormat(): (iso: string) => string {
   const { t, i18n } = useTranslation();
   const timeOfDay = useTimeFormat();
-  const days = useMemo(
-    () =>
-      new Intl.DateTimeFormat(i18n.language, {
-        day: "numeric",
-        month: "short",
-      }),
-    [i18n.language],
-  );
+  const now = new Date(useAtomValue(clockAtom));
+
+  function dayOf(date: Date) {
+    const daysAgo = dayNumber(now) - dayNumber(date);
+    if (daysAgo === 0) {
+      return t("common.today");
+    }
+    if (daysAgo > 0 && daysAgo < 7) {
+      return formatDate(date, "weekday", i18n.language);
+    }
+    const isThisYear = date.getFullYear() === now.getFullYear();
+    return formatDate(date, isThisYear ? "day" : "dayAndYear", i18n.language);
+  }
 
   return (iso) => {
     const date = new Date(iso);
-    const isToday = date.toDateString() === new Date().toDateString();
-    return t("common.dayAndTime", {
-      day: isToday ? t("common.today") : days.format(date),
-      time: timeOfDay(date),
-    });
+    return t("common.dayAndTime", { day: dayOf(date), time: timeOfDay(date) });
   };
 }

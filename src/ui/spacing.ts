@@ -11,4 +11,4 @@ export const sizes = {
 } as const;
 
 /** Shares of a round screen's width. */
-export const roundMargins = { side: 0.052, title: 0.125, end: 0.21 } as const;
+export const roundMargins = { side: 0.052, title: 0.125, end: 0.3 } as const;

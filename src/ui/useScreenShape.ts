@@ -21,7 +21,7 @@ export function useScreenShape() {
       titleInset: isRound
         ? width * (roundMargins.title - roundMargins.side)
         : spacing.xs,
-      topMargin: isRound ? width * roundMargins.side : spacing.sm,
+      topMargin: isRound ? width * roundMargins.side : 2,
       endMargin: isRound ? width * roundMargins.end : spacing.sm,
     };
   }, [device, frame]);

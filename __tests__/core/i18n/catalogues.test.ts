@@ -40,6 +40,8 @@ describe.each([
     .map(([, text]) => text);
   const dates = numbered(12, (month) =>
     new Date(2027, month, 10 + month, month * 2).toLocaleString(language, {
+      year: "numeric",
+      weekday: "short",
       month: "short",
       day: "numeric",
       hour: "numeric",

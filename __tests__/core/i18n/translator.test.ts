@@ -6,10 +6,10 @@ const {
 } = require("../../../src/core/i18n/translator");
 
 it.each([
-  ["en", 1, "1 round"],
-  ["en", 0, "0 rounds"],
-  ["zh-Hans", 1, "1 轮"],
-  ["zh-Hans", 2, "2 轮"],
+  ["en", 1, "1\u00a0round"],
+  ["en", 0, "0\u00a0rounds"],
+  ["zh-Hans", 1, "1\u00a0轮"],
+  ["zh-Hans", 2, "2\u00a0轮"],
 ])(
   "without the engine's plural rules, %s writes %i as %s",
   (language, count, text) => {
@@ -29,3 +29,9 @@ it.each([
     expect(languageFor(locale, system)).toBe(language);
   },
 );
+
+it("a Chinese text can break only where the catalogue marks it", () => {
+  const text = createTranslator("zh-Hans").t("data.deleteAllTitle");
+
+  expect(text.replaceAll("\u2060", "+")).toBe("删+除全+部+数+据+？");
+});

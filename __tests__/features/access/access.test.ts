@@ -25,7 +25,7 @@ describe("motion access", () => {
   });
 
   it("is not shown as denied while the wearer is still being asked", async () => {
-    const app = await openApp(without("motion", watchWith({ templates: [] })));
+    const app = await openApp(without("motion"));
     app.watch.motion.requestPermission = never;
 
     await tap(...TO_TRAINING);

@@ -7,15 +7,22 @@ import {
   numbered,
 } from "../../support/builders";
 import { heldTemplate, watchWith } from "../../support/launch";
-import { button, openApp, tap } from "../../support/openApp";
+import {
+  asRead,
+  button,
+  openApp,
+  tap,
+  textsLike,
+  wait,
+} from "../../support/openApp";
 
 async function openHistory(stored) {
   await openApp(watchWith(stored));
   await tap("History");
 }
 
-const textsLike = (pattern) =>
-  screen.getAllByText(pattern).map(({ props }) => props.children);
+const chartLabels = () =>
+  screen.getAllByRole("img").map(({ props }) => asRead(props["aria-label"]));
 
 describe("History", () => {
   const hundred = numbered(100, (index) => makeSession({ id: `s${index}` }));
@@ -68,12 +75,72 @@ describe("History", () => {
     expect(screen.queryByRole("alert")).toBeNull();
   });
 
+  it("can be cleared of that note when there are no sessions", async () => {
+    await openHistory({ templates: ["corrupt"] });
+
+    await tap("Clear history", "Clear");
+
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+
+  it("mentions unsensed or resting time from a minute up", async () => {
+    await openHistory({
+      sessions: [
+        makeSession({ offWristSec: 59, silentSec: 60, restedSec: 200 }),
+      ],
+    });
+
+    expect(textsLike(/ for /)).toEqual([
+      "No sensor data for 1 min",
+      "Rested for 3 min",
+    ]);
+  });
+
   it("is empty once Clear history is confirmed", async () => {
     await openHistory({ sessions: [makeSession()] });
 
     await tap("Clear history", "Clear");
 
     expect(screen.getByText("No sessions yet.")).toBeVisible();
+  });
+});
+
+describe("History on a Thursday evening", () => {
+  const nightOf = (day, matchedSec) =>
+    makeSession({
+      id: `s${day}`,
+      startedAt: new Date(2027, 0, day, 22).toISOString(),
+      rounds: [makeRound({ matchedSec })],
+    });
+  const sessions = [nightOf(7, 590), nightOf(12, 400), nightOf(14, 90)];
+
+  beforeEach(() => jest.setSystemTime(new Date(2027, 0, 14, 23)));
+
+  it("leads with this week's average, and the week before's", async () => {
+    await openHistory({ sessions });
+
+    expect(screen.getByText("4 min")).toBeVisible();
+    expect(screen.getByText("10 min the week before")).toBeVisible();
+  });
+
+  it("charts the nights up to this one", async () => {
+    await openHistory({ sessions });
+
+    expect(chartLabels().slice(4)).toEqual([
+      "Tue: 6 min 40 s",
+      "Wed: No data",
+      "Thu: 1 min 30 s",
+    ]);
+  });
+
+  it("no longer says Today once it has stood open past midnight", async () => {
+    await openHistory({ sessions });
+    expect(screen.getByText("Today, 22:00")).toBeVisible();
+
+    jest.setSystemTime(new Date(2027, 0, 14, 23, 59, 30));
+    await wait(60_000);
+
+    expect(screen.getByText("Thu, 22:00")).toBeVisible();
   });
 });
 
@@ -91,10 +158,23 @@ describe("a session's detail", () => {
 
     await tap("Ended early");
 
-    expect(screen.getByRole("img")).toHaveAccessibleName(
-      "Matched time per round. Round 1: 132 seconds. Round 2: 1 second. Round 3: 0 seconds.",
-    );
+    expect(chartLabels()).toEqual([
+      "Round 1: 2 min 12 s",
+      "Round 2: 1 s",
+      "Round 3: Not run",
+    ]);
   });
+
+  it.each(["Length 10 min", "Threshold 30 s", "Not on wrist 1 min 5 s"])(
+    "gives %s",
+    async (stat) => {
+      await openHistory({ sessions: [makeSession({ offWristSec: 65 })] });
+
+      await tap("Completed");
+
+      expect(screen.getByLabelText(stat)).toBeVisible();
+    },
+  );
 
   it("counts that session's feedback only", async () => {
     const events = [

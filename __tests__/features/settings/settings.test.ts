@@ -3,11 +3,17 @@ import { screen } from "@testing-library/react-native";
 import { version } from "../../../package.json";
 import { makeEvent, makeSession } from "../../support/builders";
 import { heldTemplate, watchWith } from "../../support/launch";
-import { doubleTap, openApp, tap } from "../../support/openApp";
+import {
+  button,
+  doubleTap,
+  openApp,
+  openInSession,
+  tap,
+} from "../../support/openApp";
 
 describe("Settings", () => {
   it.each([
-    ["Reminder threshold", "1 minute", { thresholdSec: 60 }],
+    ["Reminder threshold", "1 min", { thresholdSec: 60 }],
     ["Rounds", "6 rounds", { rounds: 6 }],
     ["Alert style", "Notification", { alertStyle: "notification" }],
     ["Language", "English", { locale: "en" }],
@@ -47,6 +53,31 @@ describe("Settings", () => {
     expect(screen.getByText("10 s · 1 round")).toBeVisible();
   });
 
+  it("turns Quiet when asleep off with one tap", async () => {
+    const app = await openApp();
+
+    await tap("Settings", "Quiet when asleep");
+
+    expect(await app.saved("settings")).toMatchObject([
+      { quietWhenAsleep: false },
+    ]);
+  });
+
+  it.each([
+    ["Reminder threshold", "1 min"],
+    ["Rounds", "6 rounds"],
+  ])(
+    "says that %s, changed in a session, applies next time",
+    async (setting, choice) => {
+      const app = await openInSession();
+      await app.pressBack();
+
+      await tap("Settings", setting, choice);
+
+      expect(button(/Applies from the next session/)).toBe(button(setting));
+    },
+  );
+
   it("fires the reminder's pulse on Test alert", async () => {
     const app = await openApp();
 
@@ -79,6 +110,12 @@ describe("Reset model", () => {
     expect(await (await reset()).saved("templates")).toEqual([heldTemplate()]);
   });
 
+  it("says that it worked", async () => {
+    await reset();
+
+    expect(screen.getByText("Model reset.")).toBeVisible();
+  });
+
   it("keeps the events but erases their feedback", async () => {
     expect(await (await reset()).saved("events")).toEqual([
       makeEvent({ feedback: "none" }),
@@ -91,7 +128,8 @@ it.each([
   ["the privacy statement", /Raw motion is never stored or sent/],
   ["the non-medical notice", /no diagnosis or treatment/],
   ["what the app cannot know", /tell sleep from phone use/],
-  ["credit for the fonts and icons", /Figtree.*Pictogrammers/],
+  ["credit for the fonts", /Figtree/],
+  ["credit for the icons", /Pictogrammers/],
 ])("About gives %s", async (_, text) => {
   await openApp();
 

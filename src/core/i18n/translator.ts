@@ -6,6 +6,7 @@ import { createInstance, type i18n as Translator } from "i18next";
 import type { Language, Settings } from "../../models/Settings";
 import en from "./locales/en.json";
 import zhHans from "./locales/zh-Hans.json";
+import { wholeWords } from "./wholeWords";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -14,11 +15,12 @@ declare module "i18next" {
 }
 
 export function createTranslator(language: Language): Translator {
-  const translator = createInstance();
+  const translator = createInstance().use(wholeWords);
   translator.init({
     lng: language,
     fallbackLng: "en",
     resources: { en: { translation: en }, "zh-Hans": { translation: zhHans } },
+    postProcess: wholeWords.name,
     initAsync: false,
     interpolation: { escapeValue: false },
   });

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { FakeWatch } from "../../../../dev/watch.fake";
 import { WRISTS } from "../../../../dev/wrists";
 import { numbered } from "../../../support/builders";
 import { heldTemplate, watchWith } from "../../../support/launch";
@@ -11,6 +12,7 @@ import {
   openApp,
   openInSession,
   tap,
+  textsLike,
 } from "../../../support/openApp";
 
 const SLOT = "Left side / left hand";
@@ -21,8 +23,14 @@ const withTemplates = (count) =>
     ),
   });
 
-async function capturing(watch = withTemplates(0)) {
-  const app = await openApp(watch);
+async function capturing() {
+  const app = await openApp(withTemplates(0));
+  await tap("Postures", SLOT, "Start");
+  return app;
+}
+
+async function capturingASecond() {
+  const app = await openApp(withTemplates(1));
   await tap("Postures", SLOT, "Add template", "Start");
   return app;
 }
@@ -62,6 +70,45 @@ describe("a slot", () => {
     expect(await app.saved("templates")).toMatchObject([{ id: "t2" }]);
   });
 
+  it("shows where a deleted template stood", async () => {
+    await openApp(withTemplates(3));
+
+    await tap("Postures", SLOT, "Template 2", "Delete");
+
+    expect(textsLike(/^Template|^Deleted/)).toEqual([
+      "Template 1",
+      "Deleted. 2 left.",
+      "Template 2",
+    ]);
+  });
+
+  it("does not call a template deleted that storage still holds", async () => {
+    const app = await openApp(withTemplates(3));
+    app.watch.storage.failsToWrite = true;
+
+    await tap("Postures", SLOT, "Template 2", "Delete");
+
+    expect(screen.queryByText(/^Deleted/)).toBeNull();
+  });
+
+  it("refuses to delete the last template during a session, and says why", async () => {
+    const app = await openInSession();
+    await app.pressBack();
+
+    await tap("Postures", SLOT, "Template 1");
+
+    expect(screen.getByText(/only template. End the session/)).toBeVisible();
+  });
+
+  it("deletes one of two templates during a session", async () => {
+    const app = await openInSession(withTemplates(2));
+    await app.pressBack();
+
+    await tap("Postures", SLOT, "Template 1", "Delete");
+
+    expect(await app.saved("templates")).toHaveLength(1);
+  });
+
   it("keeps the template on Cancel", async () => {
     const app = await openApp(withTemplates(2));
 
@@ -76,7 +123,7 @@ describe("a slot", () => {
     await tap("Postures", SLOT);
 
     expect(button("Add template")).toBeDisabled();
-    expect(screen.getByText(/This slot is full/)).toBeVisible();
+    expect(screen.getByText(/Five is the limit/)).toBeVisible();
   });
 
   it("offers no training during a session, and says why", async () => {
@@ -159,7 +206,7 @@ describe("Training", () => {
     await app.pass(11);
 
     await app.pressBack();
-    await tap("Add template");
+    await tap(SLOT);
 
     expect(
       screen.getByText("Lie as you usually do and hold the pose."),
@@ -167,17 +214,46 @@ describe("Training", () => {
   });
 
   it("saves a near duplicate, with a note", async () => {
-    const app = await capturing(withTemplates(1));
+    const app = await capturingASecond();
     await app.pass(11);
 
     await tap("Save");
 
     expect(screen.getByText("Trained · 2")).toBeVisible();
-    expect(screen.getByText(/very similar template/)).toBeVisible();
+    expect(screen.getByText(/Very like one/)).toBeVisible();
+  });
+
+  it("shows the near duplicate's note only once", async () => {
+    const app = await capturingASecond();
+    await app.pass(11);
+
+    await tap("Save", SLOT);
+    await app.pressBack();
+
+    expect(screen.queryByText(/Very like one/)).toBeNull();
+  });
+
+  it("refuses a capture made off the wrist, and says why", async () => {
+    const app = await capturing();
+
+    app.watch.device.worn = false;
+    await app.pass(11);
+
+    expect(screen.getByText(/Not on your wrist/)).toBeVisible();
+  });
+
+  it("cannot Retry once motion access is denied", async () => {
+    const app = await capturing();
+    await app.pass(11);
+
+    app.watch.motion.access = "denied";
+    await app.comeBack();
+
+    expect(button("Retry")).toBeDisabled();
   });
 
   it("saves a different pose with no note", async () => {
-    const app = await capturing(withTemplates(1));
+    const app = await capturingASecond();
     app.watch.motion.hold(WRISTS.other);
     await app.pass(11);
 
@@ -195,4 +271,14 @@ it("an answer to an unknown reminder leaves a capture waiting to be saved", asyn
   await tap("Save");
 
   expect(await app.saved("templates")).toHaveLength(1);
+});
+
+it("six taps lead from first launch to a running session", async () => {
+  const app = await openApp(new FakeWatch());
+
+  await tap("I understand", "Train at least one posture", SLOT, "Start");
+  await app.pass(11);
+  await tap("Save", "Start session");
+
+  expect(button("Pause")).toBeVisible();
 });

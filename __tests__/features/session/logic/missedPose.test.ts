@@ -1,5 +1,5 @@
 import {
-  offeredPose,
+  poseOfHold,
   templateToReplace,
 } from "../../../../src/features/session/logic/missedPose";
 import {
@@ -22,7 +22,7 @@ const ELSEWHERE = leaning(2.4);
 const player = () => sessionPlayer({ templates: [makeTemplate()] });
 const heldFor = (seconds) => player().play(seconds, UNKNOWN);
 const offeredSec = ({ live }) => live.missed.offer?.heldSec ?? null;
-const poseOf = ({ live }) => offeredPose(live.missed);
+const poseOf = ({ live }) => poseOfHold(live.missed.offer);
 const closeTo = (vector) => vector.map((value) => expect.closeTo(value, 9));
 
 describe("a hold", () => {

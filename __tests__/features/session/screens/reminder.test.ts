@@ -21,7 +21,7 @@ describe("the reminder overlay", () => {
     await app.pass(9);
     await tap("Dismiss");
 
-    expect(screen.getByText("1 / 3 · 00:20")).toBeVisible();
+    expect(screen.getByText("1 / 3 · 0:20 in")).toBeVisible();
   });
 
   it("counts a double tap once", async () => {
@@ -63,6 +63,52 @@ describe("the reminder overlay", () => {
     expect(screen.getByText("Reminded")).toBeVisible();
   });
 });
+
+describe("a reminder that comes while End asks", () => {
+  async function asking() {
+    const app = await openInSession();
+    await app.pass(8);
+    await tap("End");
+    await app.pass(3);
+    return app;
+  }
+
+  it("still buzzes", async () => {
+    expect((await asking()).watch.haptics.pulses).toBe(1);
+  });
+
+  it("does not cover the question", async () => {
+    await asking();
+
+    expect(screen.queryByText("False alarm")).toBeNull();
+  });
+
+  it("shows once the wearer goes back from the question", async () => {
+    const app = await asking();
+
+    await app.pressBack();
+
+    expect(screen.getByText("Adjust your posture.")).toBeVisible();
+  });
+});
+
+it.each([
+  [59, 0],
+  [60, 1],
+])(
+  "a reminder that is %i s old shows its time %i times",
+  async (seconds, shown) => {
+    jest.setSystemTime(new Date(2027, 0, 7, 23, 14));
+    const app = await openAtReminder();
+    app.watch.motion.hold(WRISTS.moving);
+    app.watch.device.leaveApp();
+
+    await app.pass(seconds);
+    await app.comeBack();
+
+    expect(screen.queryAllByText("at 23:14")).toHaveLength(shown);
+  },
+);
 
 describe("a reminder on the plan's last second", () => {
   async function reachIt() {

@@ -28,7 +28,7 @@ describe("Session", () => {
 
     await app.comeBack();
 
-    expect(screen.getByText("2 / 4 · 03:12")).toBeVisible();
+    expect(screen.getByText("2 / 4 · 3:12 in")).toBeVisible();
   });
 
   it("shows the matched time against the threshold", async () => {
@@ -69,7 +69,7 @@ describe("Session", () => {
     await tap("Resume");
     await app.pass(1);
 
-    expect(screen.getByText("1 / 3 · 00:04")).toBeVisible();
+    expect(screen.getByText("1 / 3 · 0:04 in")).toBeVisible();
   });
 
   it("runs on when End is cancelled", async () => {

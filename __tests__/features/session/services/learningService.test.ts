@@ -1,4 +1,4 @@
-import { offeredPose } from "../../../../src/features/session/logic/missedPose";
+import { poseOfHold } from "../../../../src/features/session/logic/missedPose";
 import { makeTemplate, tilted, times } from "../../../support/builders";
 import { launchInSession, watchWith } from "../../../support/launch";
 import { leaning } from "../../../support/sessionPlayer";
@@ -12,7 +12,7 @@ async function session(templates = [makeTemplate()]) {
     ...app,
     pulses: () => app.watch.haptics.pulses,
     answer: (given) => app.reminders.answer(app.waiting().id, given),
-    offeredPose: () => offeredPose(app.live().missed),
+    offeredPose: () => poseOfHold(app.live().missed.offer),
     hold(angle, seconds) {
       app.watch.motion.hold(leaning(angle));
       return app.pass(seconds);

@@ -16,7 +16,7 @@ export function SensorsFailedScreen({
       detail={t("access.sensorsFailedHelp")}
     >
       <Button
-        label={t("access.back")}
+        label={t("common.back")}
         shape="edge"
         onPress={navigation.goBack}
       />

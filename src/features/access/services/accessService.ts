@@ -2,8 +2,6 @@ import { accessAtoms, type AccessKind } from "../../../atoms/accessAtoms";
 import type { Store } from "../../../atoms/store";
 import type { Watch } from "../../../core/platform/types";
 
-export type AccessService = ReturnType<typeof createAccessService>;
-
 export function createAccessService(store: Store, watch: Watch) {
   const gates = { motion: watch.motion, notifications: watch.notifier };
   const requests: Partial<Record<AccessKind, Promise<void>>> = {};

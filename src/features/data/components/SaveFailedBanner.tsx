@@ -3,32 +3,36 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { writeFailureAtom } from "../../../atoms/storageStatusAtoms";
-import { Icon } from "../../../ui/Icon";
-import { spacing } from "../../../ui/spacing";
+import type { WriteFailure } from "../../../core/storage/writer";
 import { Text } from "../../../ui/Text";
 import { colors } from "../../../ui/theme";
 import { useHasWaited } from "../../../ui/useHasWaited";
+import { useScreenShape } from "../../../ui/useScreenShape";
 
 const SHOWN_MS = 4000;
 
-/** Caps whichever screen is open for a moment after each failed save. */
+/** Caps the screen for a moment after each failed write, where only the time is. */
 export function SaveFailedBanner() {
   const failure = useAtomValue(writeFailureAtom);
-  return failure && <Banner key={failure.tries} />;
+  return failure && <Banner key={failure.tries} {...failure} />;
 }
 
-function Banner() {
+function Banner({ of }: WriteFailure) {
   const { t } = useTranslation();
-  const isShown = !useHasWaited(SHOWN_MS);
+  const { topMargin } = useScreenShape();
 
-  return isShown ? (
-    <View accessible role="alert" aria-live="assertive" style={styles.banner}>
-      <Icon name="alert" color="error" size={16} />
-      <Text variant="titleSmall" color="error" centered>
-        {t("data.saveFailed")}
+  return useHasWaited(SHOWN_MS) ? null : (
+    <View
+      accessible
+      role="alert"
+      aria-live="assertive"
+      style={[styles.banner, { paddingTop: topMargin }]}
+    >
+      <Text variant="labelMedium" color="error" centered fixedSize>
+        {t(`data.failed.${of}`)}
       </Text>
     </View>
-  ) : null;
+  );
 }
 
 const styles = StyleSheet.create({
@@ -37,9 +41,6 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    alignItems: "center",
-    gap: 2,
-    paddingVertical: spacing.sm,
     backgroundColor: colors.onError,
     pointerEvents: "none",
   },

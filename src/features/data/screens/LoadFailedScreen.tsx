@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../atoms/servicesAtom";
 import type { ScreenProps } from "../../../navigation/types";
-import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
 import { ListScreen } from "../../../ui/ListScreen";
+import { RetryButton } from "../../../ui/RetryButton";
 import { Row } from "../../../ui/Row";
 
 export function LoadFailedScreen({ navigation }: ScreenProps<"LoadFailed">) {
@@ -13,7 +13,7 @@ export function LoadFailedScreen({ navigation }: ScreenProps<"LoadFailed">) {
   return (
     <ListScreen title={t("data.loadFailed")}>
       <Caption>{t("data.loadFailedDetail")}</Caption>
-      <Button icon="reset" label={t("common.retry")} onPress={data.retryLoad} />
+      <RetryButton onRetry={data.retryLoad} />
       <Row
         destructive
         icon="delete"

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { PostureTemplate } from "../../../models/PostureTemplate";
 import { slotKey } from "../../../models/Slot";
 import { Card } from "../../../ui/Card";
-import { Stat } from "../../../ui/Stat";
+import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
-import { ThresholdScale } from "./ThresholdScale";
+import { ThresholdGauge } from "./ThresholdGauge";
 
 interface Props {
   template: PostureTemplate;
@@ -20,24 +20,48 @@ export function TemplateCard({ template, number }: Props) {
 
   return (
     <Card>
-      <View accessible role="heading">
-        <Text variant="titleSmall">{t(`slots.${slotKey(template)}`)}</Text>
+      <Text role="heading" variant="labelMedium" centered>
+        {`${t(`slots.${slotKey(template)}`)}\u00a0·\u00a0${number}`}
+      </Text>
+      <View
+        accessible
+        aria-label={`${t("diagnostics.threshold")} ${threshold}`}
+        style={styles.line}
+      >
         <Text variant="bodySmall" color="onSurfaceVariant">
-          {t("postures.template", { number })}
+          {t("diagnostics.threshold")}
+        </Text>
+        <Text variant="titleLarge" color="primary">
+          {threshold}
         </Text>
       </View>
-      <Stat label={t("diagnostics.threshold")} value={threshold} />
-      <ThresholdScale threshold={template.matchThreshold} />
-      <Stat
-        label={t("stats.accurate")}
-        value={template.accurateCount}
-        color="success"
-      />
-      <Stat
-        label={t("stats.false")}
-        value={template.falseCount}
-        color="error"
-      />
+      <ThresholdGauge threshold={template.matchThreshold} />
+      <View style={styles.line}>
+        <Text
+          variant="bodySmall"
+          color="success"
+          aria-label={`${t("stats.accurate")} ${template.accurateCount}`}
+        >
+          {t("diagnostics.accurate", { value: template.accurateCount })}
+        </Text>
+        <Text
+          variant="bodySmall"
+          color="error"
+          aria-label={`${t("stats.false")} ${template.falseCount}`}
+        >
+          {t("diagnostics.false", { value: template.falseCount })}
+        </Text>
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "center",
+    columnGap: spacing.sm,
+  },
+});

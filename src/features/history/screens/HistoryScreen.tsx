@@ -1,6 +1,8 @@
 import { useAtomValue } from "jotai";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { clockAtom } from "../../../atoms/clockAtom";
 import { pastSessionsAtom } from "../../../atoms/historyAtoms";
 import { someUnreadableAtom } from "../../../atoms/storageStatusAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
@@ -10,13 +12,22 @@ import { ListScreen } from "../../../ui/ListScreen";
 import { MessageScreen } from "../../../ui/MessageScreen";
 import { Note } from "../../../ui/Note";
 import { Row } from "../../../ui/Row";
-import { SessionList } from "../components/SessionList";
+import { NightsChart } from "../components/NightsChart";
+import { SessionRow } from "../components/SessionRow";
+import { WeekAverage } from "../components/WeekAverage";
+import { averageOf, weekOfNights } from "../logic/nights";
+
+// A short first page opens at once, and keeps "Clear history" within reach.
+const FIRST_PAGE = 7;
+const NEXT_PAGES = 31;
 
 export function HistoryScreen({ navigation }: ScreenProps<"History">) {
   const { t } = useTranslation();
   const sessions = useAtomValue(pastSessionsAtom);
   const templates = useAtomValue(templatesAtom);
   const someUnreadable = useAtomValue(someUnreadableAtom);
+  const now = new Date(useAtomValue(clockAtom));
+  const [shown, setShown] = useState(FIRST_PAGE);
   const hasSessions = sessions.length > 0;
 
   if (!hasSessions && templates.length === 0 && !someUnreadable) {
@@ -29,6 +40,7 @@ export function HistoryScreen({ navigation }: ScreenProps<"History">) {
     );
   }
 
+  const week = weekOfNights(sessions, now, 0);
   const feedback = t("diagnostics.feedback", {
     accurate: templates.reduce(
       (sum, { accurateCount }) => sum + accurateCount,
@@ -41,19 +53,39 @@ export function HistoryScreen({ navigation }: ScreenProps<"History">) {
     <ListScreen title={t("history.title")}>
       {someUnreadable && <Note icon="alert">{t("history.unreadable")}</Note>}
       {!hasSessions && <Caption>{t("history.empty")}</Caption>}
+      {hasSessions && (
+        <WeekAverage
+          averageSec={averageOf(week)}
+          weekBeforeSec={averageOf(weekOfNights(sessions, now, 1))}
+        />
+      )}
+      {hasSessions && <NightsChart nights={week} />}
       <Row
         icon="tune"
         title={t("diagnostics.title")}
         detail={feedback}
         onPress={() => navigation.navigate("Diagnostics")}
       />
-      <SessionList
-        sessions={sessions}
-        onOpen={(sessionId) =>
-          navigation.navigate("SessionDetail", { sessionId })
-        }
-      />
-      {hasSessions && (
+      {sessions
+        .slice(-shown)
+        .reverse()
+        .map((session) => (
+          <SessionRow
+            key={session.id}
+            session={session}
+            onPress={() =>
+              navigation.navigate("SessionDetail", { sessionId: session.id })
+            }
+          />
+        ))}
+      {sessions.length > shown && (
+        <Row
+          icon="more"
+          title={t("history.showOlder")}
+          onPress={() => setShown(shown + NEXT_PAGES)}
+        />
+      )}
+      {(hasSessions || someUnreadable) && (
         <Row
           destructive
           icon="delete"

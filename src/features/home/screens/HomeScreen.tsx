@@ -1,58 +1,44 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { hasLiveSessionAtom } from "../../../atoms/historyAtoms";
-import { useServices } from "../../../atoms/servicesAtom";
+import { accessAtoms } from "../../../atoms/accessAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
 import { inSlot, SLOTS } from "../../../models/Slot";
 import type { ScreenProps } from "../../../navigation/types";
+import { AccessOff, OpenSystemSettings } from "../../../ui/AccessOff";
 import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
+import { Figure } from "../../../ui/Figure";
 import { ListScreen } from "../../../ui/ListScreen";
 import { Row } from "../../../ui/Row";
-import { Segments } from "../../../ui/Segments";
-import { UnsavedNote } from "../../../ui/UnsavedNote";
-import { StartSession } from "../components/StartSession";
+import { StartSession } from "../../session/components/StartSession";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">) {
   const { t } = useTranslation();
-  const { access, session } = useServices();
-  const hasLiveSession = useAtomValue(hasLiveSessionAtom);
   const templates = useAtomValue(templatesAtom);
   const trained = SLOTS.filter(
     (slot) => inSlot(templates, slot).length > 0,
   ).length;
+  // Training asked for motion access, so by then its absence is a refusal.
+  const isMotionOff =
+    useAtomValue(accessAtoms.motion) !== "granted" && trained > 0;
 
   return (
     <ListScreen title={t("appName")}>
-      <Segments
-        color="success"
-        fills={SLOTS.map((_, index) => (index < trained ? 1 : 0))}
-      />
       <Caption>{t("home.trained", { trained, total: SLOTS.length })}</Caption>
-      {hasLiveSession ? (
+      {trained === 0 && (
         <Button
-          icon="target"
-          tone="reminder"
-          label={t("home.backToSession")}
-          onPress={() => navigation.navigate("Session")}
-        />
-      ) : (
-        <StartSession
-          isTrained={trained > 0}
-          onStart={() =>
-            access
-              .ask("notifications")
-              .then(session.start)
-              .catch(() => navigation.navigate("SensorsFailed"))
-          }
+          label={t("home.trainFirst")}
+          onPress={() => navigation.navigate("Postures")}
         />
       )}
-      <UnsavedNote />
+      <StartSession />
+      {isMotionOff && <AccessOff kind="motion" />}
+      {isMotionOff && <OpenSystemSettings />}
       <Row
-        icon="bed"
+        leading={<Figure size={24} />}
         title={t("postures.title")}
-        highlighted={trained === 0}
+        detail={t("home.templates", { count: templates.length })}
         onPress={() => navigation.navigate("Postures")}
       />
       <Row

@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Slot } from "../../../models/Slot";
 import { Caption } from "../../../ui/Caption";
 import { FixedScreen } from "../../../ui/FixedScreen";
 import { ProgressRing } from "../../../ui/ProgressRing";
+import { SlotPictogram } from "../../../ui/SlotPictogram";
+import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 import { Title } from "../../../ui/Title";
 import { CAPTURE_SEC, COUNTDOWN_SEC } from "../logic/capture";
-import { SlotPictogram } from "./SlotPictogram";
 
 interface Props {
   slot: Slot;
@@ -17,7 +18,11 @@ interface Props {
 
 export function CaptureProgress({ slot, elapsedSec }: Props) {
   const { t } = useTranslation();
-  const capturedSec = Math.max(0, elapsedSec - COUNTDOWN_SEC);
+  // The ring stays full while the last burst of samples is on its way.
+  const capturedSec = Math.min(
+    CAPTURE_SEC,
+    Math.max(0, elapsedSec - COUNTDOWN_SEC),
+  );
 
   return (
     <>
@@ -40,6 +45,7 @@ export function CaptureProgress({ slot, elapsedSec }: Props) {
             aria-valuemin={0}
             aria-valuemax={CAPTURE_SEC}
             aria-valuenow={capturedSec}
+            style={styles.figure}
           >
             <SlotPictogram slot={slot} size={56} />
           </View>
@@ -50,3 +56,7 @@ export function CaptureProgress({ slot, elapsedSec }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { marginBottom: spacing.sm },
+});

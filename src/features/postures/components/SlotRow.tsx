@@ -6,7 +6,7 @@ import {
 
 import { type Slot, slotKey } from "../../../models/Slot";
 import { Row } from "../../../ui/Row";
-import { SlotPictogram } from "./SlotPictogram";
+import { SlotPictogram } from "../../../ui/SlotPictogram";
 
 interface Props {
   slot: Slot;
@@ -36,6 +36,8 @@ export function SlotRow({ slot, templates, onPress, onLongPress }: Props) {
         detailColor={isTrained ? "success" : "onSurfaceVariant"}
         accessibilityHint={t("postures.longPressHint")}
         onPress={onPress}
+        // The gesture acts on a long press. This keeps its release from being a tap too.
+        onLongPress={() => {}}
       />
     </GestureDetector>
   );

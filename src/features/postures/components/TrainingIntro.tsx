@@ -1,43 +1,50 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { type Slot, slotKey } from "../../../models/Slot";
-import { AccessOff } from "../../../ui/AccessOff";
+import type { Slot } from "../../../models/Slot";
 import { Button } from "../../../ui/Button";
 import { Caption } from "../../../ui/Caption";
 import { FixedScreen } from "../../../ui/FixedScreen";
-import { ListScreen } from "../../../ui/ListScreen";
-import { Title } from "../../../ui/Title";
-import { useAskForAccess } from "../../../ui/useAskForAccess";
-import { SlotPictogram } from "./SlotPictogram";
+import { Ornament } from "../../../ui/Ornament";
+import { SlotPictogram } from "../../../ui/SlotPictogram";
+import { Text } from "../../../ui/Text";
 
 interface Props {
   slot: Slot;
+  canStart: boolean;
   onStart: () => void;
 }
 
-export function TrainingIntro({ slot, onStart }: Props) {
+export function TrainingIntro({ slot, canStart, onStart }: Props) {
   const { t } = useTranslation();
-  const motion = useAskForAccess("motion");
-  const slotName = t(`slots.${slotKey(slot)}`);
-  const start = {
-    label: t("training.start"),
-    disabled: motion !== "granted",
-    onPress: onStart,
-  };
+  const start = (
+    <Button
+      shape="edge"
+      label={t("training.start")}
+      disabled={!canStart}
+      onPress={onStart}
+    />
+  );
 
-  if (motion === "denied") {
-    return (
-      <ListScreen title={slotName}>
-        <AccessOff kind="motion" />
-        <Button {...start} />
-      </ListScreen>
-    );
-  }
   return (
-    <FixedScreen actions={<Button {...start} shape="edge" />}>
-      <SlotPictogram slot={slot} size={44} />
-      <Caption>{slotName}</Caption>
-      <Title>{t("training.instructions")}</Title>
+    <FixedScreen actions={start}>
+      <Ornament maxSize={44} minSize={26}>
+        {(size) => <SlotPictogram slot={slot} size={size} />}
+      </Ornament>
+      <Caption color="tertiary">{t(`postures.side.${slot.side}`)}</Caption>
+      <Caption color="tertiary">{t(`postures.phoneHand.${slot.hand}`)}</Caption>
+      <Text
+        role="heading"
+        variant="titleSmall"
+        centered
+        style={styles.instructions}
+      >
+        {t("training.instructions")}
+      </Text>
     </FixedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  instructions: { paddingVertical: 2 },
+});

@@ -1,8 +1,12 @@
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../atoms/servicesAtom";
+import { canDeleteTemplateAtom } from "../../../atoms/templateAtoms";
 import type { ScreenProps } from "../../../navigation/types";
+import { Button } from "../../../ui/Button";
 import { ConfirmScreen } from "../../../ui/ConfirmScreen";
+import { MessageScreen } from "../../../ui/MessageScreen";
 
 export function DeleteTemplateScreen({
   navigation,
@@ -10,8 +14,24 @@ export function DeleteTemplateScreen({
 }: ScreenProps<"DeleteTemplate">) {
   const { t } = useTranslation();
   const { data } = useServices();
-  const { id, number } = route.params;
+  const { slot, id, number } = route.params;
+  const canDelete = useAtomValue(canDeleteTemplateAtom);
 
+  if (!canDelete) {
+    return (
+      <MessageScreen
+        icon="info"
+        title={t("postures.lastTemplate")}
+        detail={t("postures.lastTemplateHelp")}
+      >
+        <Button
+          label={t("common.back")}
+          shape="edge"
+          onPress={navigation.goBack}
+        />
+      </MessageScreen>
+    );
+  }
   return (
     <ConfirmScreen
       icon="delete"
@@ -20,7 +40,11 @@ export function DeleteTemplateScreen({
       confirmLabel={t("common.delete")}
       onConfirm={() => {
         data.deleteTemplate(id);
-        navigation.goBack();
+        navigation.popTo(
+          "Slot",
+          { slot, outcome: { deleted: number } },
+          { merge: true },
+        );
       }}
       onCancel={navigation.goBack}
     />

@@ -1,35 +1,60 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
+import { hasLiveSessionAtom } from "../../../atoms/historyAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
-import { inSlot, slotKey, SLOTS } from "../../../models/Slot";
+import {
+  inSlot,
+  isSameSlot,
+  type Slot,
+  slotKey,
+  SLOTS,
+} from "../../../models/Slot";
 import type { ScreenProps } from "../../../navigation/types";
-import { ListScreen } from "../../../ui/ListScreen";
+import { Caption } from "../../../ui/Caption";
+import { InView, ListScreen } from "../../../ui/ListScreen";
 import { Note } from "../../../ui/Note";
+import { useShownOnce } from "../../../ui/useShownOnce";
+import { StartSession } from "../../session/components/StartSession";
 import { SlotRow } from "../components/SlotRow";
 
 export function PosturesScreen({ navigation, route }: ScreenProps<"Postures">) {
   const { t } = useTranslation();
   const templates = useAtomValue(templatesAtom);
-  const nearDuplicate = templates.find(
-    ({ id }) => id === route.params?.nearDuplicateId,
+  const hasLiveSession = useAtomValue(hasLiveSessionAtom);
+  const { savedIn = null, outcome } = route.params ?? {};
+  useShownOnce(navigation);
+
+  function rowOf(slot: Slot) {
+    const count = inSlot(templates, slot).length;
+    const opens = count === 0 && !hasLiveSession ? "Training" : "Slot";
+    return (
+      <SlotRow
+        key={slotKey(slot)}
+        slot={slot}
+        templates={count}
+        onPress={() => navigation.navigate(opens, { slot })}
+        onLongPress={() =>
+          navigation.navigate("Slot", { slot, listOnly: true })
+        }
+      />
+    );
+  }
+
+  const afterSave = (
+    <InView key="afterSave">
+      {outcome && <Note>{t("postures.nearDuplicate")}</Note>}
+      <StartSession />
+    </InView>
   );
 
   return (
-    // A new key returns the list to its top, where the note is.
-    <ListScreen key={nearDuplicate?.id} title={t("postures.title")}>
-      {nearDuplicate && <Note>{t("postures.nearDuplicate")}</Note>}
-      {SLOTS.map((slot) => (
-        <SlotRow
-          key={slotKey(slot)}
-          slot={slot}
-          templates={inSlot(templates, slot).length}
-          onPress={() => navigation.navigate("Slot", { slot })}
-          onLongPress={() =>
-            navigation.navigate("Slot", { slot, listOnly: true })
-          }
-        />
-      ))}
+    <ListScreen title={t("postures.title")}>
+      <Caption>{t("postures.legend")}</Caption>
+      {SLOTS.flatMap((slot) => [
+        rowOf(slot),
+        isSameSlot(slot, savedIn) && afterSave,
+      ])}
     </ListScreen>
   );
 }

@@ -3,17 +3,28 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../atoms/servicesAtom";
+import { slotKey } from "../../../models/Slot";
 import type { ScreenProps } from "../../../navigation/types";
+import { AccessOff, OpenSystemSettings } from "../../../ui/AccessOff";
 import { Button } from "../../../ui/Button";
+import { ListScreen } from "../../../ui/ListScreen";
 import { MessageScreen } from "../../../ui/MessageScreen";
+import { useAskForAccess } from "../../../ui/useAskForAccess";
 import { trainingAtom } from "../atoms";
 import { CaptureProgress } from "../components/CaptureProgress";
 import { TrainingIntro } from "../components/TrainingIntro";
+
+const REJECTION_ICONS = {
+  tooMuchMovement: "waves",
+  tooLittleData: "sensorOff",
+  offWrist: "watch",
+} as const;
 
 export function TrainingScreen({ navigation, route }: ScreenProps<"Training">) {
   const { t } = useTranslation();
   const { training } = useServices();
   const capture = useAtomValue(trainingAtom)?.capture;
+  const motion = useAskForAccess("motion");
   const { slot } = route.params;
 
   // Not on unmount: Android may destroy the activity while the capture runs.
@@ -30,14 +41,37 @@ export function TrainingScreen({ navigation, route }: ScreenProps<"Training">) {
     const saved = training.save();
     if (saved) {
       navigation.popTo("Postures", {
-        nearDuplicateId: saved.nearDuplicate ? saved.id : undefined,
+        savedIn: slot,
+        outcome: saved.nearDuplicate ? "nearDuplicate" : undefined,
       });
     }
   }
 
+  if (motion === "denied") {
+    return (
+      <ListScreen title={t(`slots.${slotKey(slot)}`)}>
+        {capture?.phase === "captured" && (
+          <Button label={t("training.save")} onPress={save} />
+        )}
+        <AccessOff kind="motion" />
+        <OpenSystemSettings />
+        <Button
+          disabled
+          label={capture ? t("common.retry") : t("training.start")}
+          onPress={start}
+        />
+      </ListScreen>
+    );
+  }
   switch (capture?.phase) {
     case undefined:
-      return <TrainingIntro slot={slot} onStart={start} />;
+      return (
+        <TrainingIntro
+          slot={slot}
+          canStart={motion === "granted"}
+          onStart={start}
+        />
+      );
     case "running":
       return <CaptureProgress slot={slot} elapsedSec={capture.elapsedSec} />;
     case "captured":
@@ -59,7 +93,7 @@ export function TrainingScreen({ navigation, route }: ScreenProps<"Training">) {
     case "rejected":
       return (
         <MessageScreen
-          icon={capture.reason === "tooMuchMovement" ? "waves" : "sensorOff"}
+          icon={REJECTION_ICONS[capture.reason]}
           iconColor="error"
           title={t(`training.${capture.reason}`)}
         >

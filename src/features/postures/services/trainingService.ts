@@ -82,7 +82,6 @@ export function createTrainingService(
     store.set(templatesAtom, [...existing, template]);
     discard();
     return {
-      id: template.id,
       nearDuplicate: isNearDuplicate(template, existing),
     };
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useDurationFormat } from "../../../ui/durations";
 import { Icon } from "../../../ui/Icon";
 import { ProgressBar } from "../../../ui/ProgressBar";
 import { spacing } from "../../../ui/spacing";
@@ -21,23 +22,25 @@ const LOOKS = {
 
 interface Props {
   live: LiveSession;
+  /** Leaves out the count, to make room for something else. */
+  slim: boolean;
 }
 
 /** What the timer is doing, and how near the next reminder is. */
-export function MatchMeter({ live }: Props) {
-  const { record, timer } = live;
+export function MatchMeter({ live, slim }: Props) {
   const { t } = useTranslation();
-  const { width, titleInset } = useScreenShape();
+  const duration = useDurationFormat();
+  const { width } = useScreenShape();
   const status = statusOf(live);
   const { icon, color } = LOOKS[status];
-  const matched = timer.accumulatedSec;
-  const threshold = record.thresholdSec;
+  const matched = live.timer.accumulatedSec;
+  const threshold = live.record.thresholdSec;
 
   return (
     <>
-      <View style={[styles.status, { paddingHorizontal: titleInset }]}>
-        <Icon name={icon} color={color} size={16} />
-        <Text variant="titleSmall" color={color} centered>
+      <View style={styles.status}>
+        <Icon name={icon} color={color} size={14} />
+        <Text variant="labelLarge" color={color}>
           {t(`session.status.${status}`)}
         </Text>
       </View>
@@ -46,21 +49,23 @@ export function MatchMeter({ live }: Props) {
         role="progressbar"
         aria-label={t("session.matchedTime")}
         aria-valuetext={t("session.matchedOf", { matched, threshold })}
+        style={slim ? styles.slim : styles.roomy}
       >
-        <View style={styles.count}>
-          {/* Already large; any larger would push Pause and End off the screen. */}
-          <Text variant="displayMedium" allowFontScaling={false}>
-            {matched}
-          </Text>
-          <Text variant="bodySmall" color="onSurfaceVariant">
-            {`/ ${t("common.seconds", { value: threshold })}`}
-          </Text>
-        </View>
+        {!slim && (
+          <View style={styles.count}>
+            <Text variant="displayMedium" fixedSize>
+              {matched}
+            </Text>
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {t("session.ofThreshold", { threshold: duration(threshold) })}
+            </Text>
+          </View>
+        )}
         <ProgressBar
           fill={matched / threshold}
           color={color}
-          width={width * 0.69}
-          height={8}
+          width={width * (slim ? 0.5 : 0.69)}
+          height={slim ? 4 : 8}
         />
       </View>
     </>
@@ -68,13 +73,9 @@ export function MatchMeter({ live }: Props) {
 }
 
 const styles = StyleSheet.create({
-  status: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    columnGap: spacing.xs,
-  },
+  status: { flexDirection: "row", alignItems: "center", gap: 3 },
+  slim: { flexGrow: 1, maxHeight: spacing.md, justifyContent: "center" },
+  roomy: { flexGrow: 1, justifyContent: "center", paddingBottom: spacing.xs },
   count: {
     flexDirection: "row",
     alignItems: "baseline",

@@ -6,18 +6,24 @@ import { StyleSheet, View } from "react-native";
 import type { Answer } from "../../../models/ReminderEvent";
 import { Button } from "../../../ui/Button";
 import { ButtonRow } from "../../../ui/ButtonRow";
+import { useTimeFormat } from "../../../ui/dateFormats";
 import { FixedScreen } from "../../../ui/FixedScreen";
 import { Icon } from "../../../ui/Icon";
+import { Ornament } from "../../../ui/Ornament";
+import { spacing } from "../../../ui/spacing";
 import { guardTapsAtom } from "../../../ui/tapGuard";
 import { Text } from "../../../ui/Text";
 import { colors } from "../../../ui/theme";
 
 interface Props {
+  at: Date;
+  isOld: boolean;
   onAnswer: (answer: Answer) => void;
 }
 
-export function ReminderOverlay({ onAnswer }: Props) {
+export function ReminderOverlay({ at, isOld, onAnswer }: Props) {
   const { t } = useTranslation();
+  const timeOfDay = useTimeFormat();
 
   // A tap that lands as the overlay appears was meant for the screen beneath.
   const guardTaps = useSetAtom(guardTapsAtom);
@@ -41,7 +47,15 @@ export function ReminderOverlay({ onAnswer }: Props) {
   return (
     <View collapsable={false} aria-live="assertive" style={styles.overlay}>
       <FixedScreen actions={buttons}>
-        <Icon name="vibrate" color="tertiary" size={18} />
+        {isOld ? (
+          <Text variant="bodySmall" color="onSurfaceVariant" fixedSize>
+            {t("reminder.at", { time: timeOfDay(at) })}
+          </Text>
+        ) : (
+          <Ornament maxSize={20}>
+            {(size) => <Icon name="vibrate" color="tertiary" size={size} />}
+          </Ornament>
+        )}
         <Text
           role="heading"
           variant="titleLarge"
@@ -62,5 +76,5 @@ const styles = StyleSheet.create({
     inset: 0,
     backgroundColor: colors.background,
   },
-  text: { maxWidth: "84%" },
+  text: { maxWidth: "84%", marginTop: spacing.xs },
 });

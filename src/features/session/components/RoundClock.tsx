@@ -15,7 +15,7 @@ export function RoundClock({ session }: Props) {
   const { index, elapsedSec } = currentRound(session);
   const round = index + 1;
   const rounds = session.plannedRounds;
-  const elapsed = `${twoDigits(Math.floor(elapsedSec / 60))}:${twoDigits(elapsedSec % 60)}`;
+  const elapsed = `${Math.floor(elapsedSec / 60)}:${twoDigits(elapsedSec % 60)}`;
 
   return (
     <Text
@@ -24,7 +24,7 @@ export function RoundClock({ session }: Props) {
       aria-label={t("session.roundLabel", { round, rounds, elapsed })}
     >
       <Text variant="labelMedium">{`${round} / ${rounds}`}</Text>
-      {` · ${elapsed}`}
+      {` · ${t("session.elapsed", { elapsed })}`}
     </Text>
   );
 }

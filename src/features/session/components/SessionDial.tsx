@@ -1,99 +1,55 @@
-import { useAtomValue } from "jotai";
-import { useTranslation } from "react-i18next";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { accessAtoms } from "../../../atoms/accessAtoms";
 import { perPlannedRound } from "../../../models/sessionStats";
-import { AccessOff } from "../../../ui/AccessOff";
-import { Button } from "../../../ui/Button";
-import { ButtonRow } from "../../../ui/ButtonRow";
 import { FixedScreen } from "../../../ui/FixedScreen";
-import { ListScreen } from "../../../ui/ListScreen";
 import { ProgressRing } from "../../../ui/ProgressRing";
 import { Segments } from "../../../ui/Segments";
-import { spacing } from "../../../ui/spacing";
+import { TimeOfDay } from "../../../ui/TimeOfDay";
 import { useScreenShape } from "../../../ui/useScreenShape";
-import { liveSessionAtom } from "../atoms";
+import type { LiveSession } from "../logic/liveSession";
+import { AcknowledgementLines } from "./AcknowledgementLines";
 import { MatchMeter } from "./MatchMeter";
+import { MissedPoseOffer } from "./MissedPoseOffer";
 import { RoundClock } from "./RoundClock";
 
 interface Props {
-  onPause: () => void;
-  onResume: () => void;
-  onEnd: () => void;
+  live: LiveSession;
+  controls: ReactNode;
 }
 
-export function SessionDial({ onPause, onResume, onEnd }: Props) {
-  const { t } = useTranslation();
+export function SessionDial({ live, controls }: Props) {
   const { isRound } = useScreenShape();
-  const live = useAtomValue(liveSessionAtom);
-  const hasMotion = useAtomValue(accessAtoms.motion) === "granted";
-  if (!live) {
-    return null;
-  }
-
-  const { state, roundTargetSec } = live.record;
-  const plan = perPlannedRound(live.record, "elapsedSec").map(
-    (seconds) => seconds / roundTargetSec,
+  const { record, acknowledgement, missed } = live;
+  const plan = perPlannedRound(record, "elapsedSec").map(
+    (seconds) => (seconds ?? 0) / record.roundTargetSec,
   );
-  const controls = (
-    <ButtonRow>
-      {state === "paused" ? (
-        <Button
-          shape="compact"
-          icon="play"
-          label={t("session.resume")}
-          disabled={!hasMotion}
-          onPress={onResume}
-        />
-      ) : (
-        <Button
-          shape="compact"
-          tone="neutral"
-          icon="pause"
-          label={t("session.pause")}
-          onPress={onPause}
-        />
-      )}
-      <Button
-        shape="compact"
-        tone="neutral"
-        icon="stop"
-        label={t("session.end")}
-        onPress={onEnd}
-      />
-    </ButtonRow>
+  const news = acknowledgement ? (
+    <AcknowledgementLines {...acknowledgement} />
+  ) : (
+    missed.offer && <MissedPoseOffer offer={missed.offer} />
   );
 
-  if (!hasMotion) {
-    return (
-      <ListScreen title={t("appName")}>
-        <AccessOff kind="motion" />
-        {controls}
-      </ListScreen>
-    );
-  }
   return (
     <>
       {isRound && <ProgressRing arcs={plan} thickness={3} />}
-      <FixedScreen>
-        {isRound ? (
-          <View style={styles.belowRing} />
-        ) : (
-          <Segments fills={plan} color="primary" />
-        )}
-        <RoundClock session={live.record} />
-        <MatchMeter live={live} />
-        <View style={[styles.controls, isRound && styles.insideRing]}>
-          {controls}
-        </View>
+      <FixedScreen
+        actions={
+          <>
+            {controls}
+            {!isRound && <Segments fills={plan} />}
+          </>
+        }
+      >
+        <TimeOfDay />
+        <RoundClock session={record} />
+        <MatchMeter live={live} slim={news !== null} />
+        {news && <View style={styles.news}>{news}</View>}
       </FixedScreen>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { width: "100%", paddingTop: spacing.sm },
-  insideRing: { width: "74%", paddingBottom: spacing.md },
-  belowRing: { height: spacing.sm },
+  news: { flexGrow: 1, alignSelf: "stretch", justifyContent: "center" },
 });

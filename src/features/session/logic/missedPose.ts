@@ -20,7 +20,7 @@ const OFFER_FOR_SEC = 60;
 const KEPT_WINDOWS = 80;
 
 /** A run of unknown seconds near its first. */
-interface Hold {
+export interface Hold {
   first: Vector;
   heldSec: number;
   /** Its last still windows. */
@@ -68,9 +68,9 @@ export function forgetLearned(
   };
 }
 
-/** Training's own measure of the hold on offer. */
-export function offeredPose({ offer }: Missed): Pose | null {
-  const result = measurePose(offer?.windows ?? []);
+/** Training's own measure of a hold. */
+export function poseOfHold({ windows }: Hold): Pose | null {
+  const result = measurePose(windows);
   return result.phase === "captured" ? result.pose : null;
 }
 

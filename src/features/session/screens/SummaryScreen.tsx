@@ -1,25 +1,33 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { clockAtom } from "../../../atoms/clockAtom";
 import {
   markSummarySeenAtom,
   pastSessionsAtom,
 } from "../../../atoms/historyAtoms";
 import { useServices } from "../../../atoms/servicesAtom";
-import { roundsCompleted } from "../../../models/sessionStats";
+import { gapsOf } from "../../../models/sessionStats";
 import type { ScreenProps } from "../../../navigation/types";
 import { Button } from "../../../ui/Button";
-import { Card } from "../../../ui/Card";
-import { ListScreen } from "../../../ui/ListScreen";
-import { Note } from "../../../ui/Note";
-import { spacing } from "../../../ui/spacing";
+import { useDayAndTimeFormat } from "../../../ui/dateFormats";
+import { useGapFormat } from "../../../ui/durations";
+import { FixedScreen } from "../../../ui/FixedScreen";
 import { Text } from "../../../ui/Text";
-import { SessionStats } from "../components/SessionStats";
+import { SummaryCounts } from "../components/SummaryCounts";
+import { SummaryLead } from "../components/SummaryLead";
+import { blindnessOf, remarksOn } from "../logic/summary";
+
+/** An older Summary is headed by its date. */
+const RECENT_MS = 3_600_000;
 
 export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
   const { t } = useTranslation();
+  const dayAndTime = useDayAndTimeFormat();
+  const describeGap = useGapFormat();
+  const clock = useAtomValue(clockAtom);
   const { sessionId } = route.params;
   const session = useAtomValue(pastSessionsAtom).find(
     ({ id }) => id === sessionId,
@@ -40,43 +48,49 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
   if (!session) {
     return null;
   }
-  const completed = roundsCompleted(session);
-  const planned = session.plannedRounds;
+  const isRecent = clock - Date.parse(session.lastActiveAt) <= RECENT_MS;
+  const blindness = blindnessOf(session);
+  const gaps = gapsOf(session).filter((gap) => gap !== blindness?.gap);
+  const notes = [
+    ...gaps.map((gap) => describeGap(session, gap)),
+    ...(gaps.includes("restedSec") ? [t("gaps.whyRested")] : []),
+    ...remarksOn(session).map((remark) => t(`summary.${remark}`)),
+  ];
+  const done = (
+    <Button
+      shape="edge"
+      label={t("summary.done")}
+      onPress={() => navigation.popTo("Home")}
+    />
+  );
 
   return (
-    <ListScreen title={t(`summary.title.${session.state}`)}>
-      <View
-        accessible
-        aria-label={t("summary.roundsLabel", { completed, planned })}
-        style={styles.rounds}
+    <FixedScreen actions={done}>
+      <Text
+        role="heading"
+        variant="labelMedium"
+        centered
+        fixedSize
+        style={styles.title}
       >
-        <Text
-          variant="displayMedium"
-          color="primary"
-        >{`${completed}/${planned}`}</Text>
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {t("summary.rounds")}
-        </Text>
-      </View>
-      <Card>
-        <SessionStats session={session} />
-      </Card>
-      {session.state === "interrupted" && (
-        <Note>{t("summary.interrupted")}</Note>
-      )}
-      <Button
-        label={t("summary.done")}
-        onPress={() => navigation.popTo("Home")}
+        {isRecent
+          ? t(`summary.title.${session.state}`)
+          : dayAndTime(session.startedAt)}
+      </Text>
+      <SummaryLead
+        session={session}
+        compact={notes.length > 0 || blindness !== null}
       />
-    </ListScreen>
+      {notes.map((note) => (
+        <Text key={note} variant="bodySmall" color="primary" centered>
+          {note}
+        </Text>
+      ))}
+      <SummaryCounts session={session} />
+    </FixedScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  rounds: {
-    flexDirection: "row",
-    alignItems: "baseline",
-    justifyContent: "center",
-    gap: spacing.xs,
-  },
+  title: { maxWidth: "58%", paddingTop: 2, marginVertical: "auto" },
 });

@@ -1,4 +1,8 @@
 import { eventsAtom } from "../../../atoms/historyAtoms";
+import {
+  lastAnsweredAtom,
+  waitingReminderAtom,
+} from "../../../atoms/reminderAtoms";
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import type { Store } from "../../../atoms/store";
 import type { Timeouts } from "../../../core/platform/timeouts";
@@ -10,7 +14,6 @@ import {
   type ReminderEvent,
 } from "../../../models/ReminderEvent";
 import type { Session } from "../../../models/Session";
-import { lastAnsweredAtom, waitingReminderAtom } from "../atoms";
 import type { Match } from "../logic/wrist";
 import type { Alerter } from "./alerter";
 import type { LearningService } from "./learningService";

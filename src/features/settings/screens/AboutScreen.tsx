@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useServices } from "../../../atoms/servicesAtom";
 import { Caption } from "../../../ui/Caption";
-import { Card } from "../../../ui/Card";
 import { ListScreen } from "../../../ui/ListScreen";
+import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
 
 const SECTIONS = ["privacy", "medical", "limits", "credits"] as const;
@@ -14,14 +15,36 @@ export function AboutScreen() {
   return (
     <ListScreen title={t("about.title")}>
       <Caption>{t("about.version", { version: device.appVersion() })}</Caption>
-      {SECTIONS.map((section) => (
-        <Card key={section}>
-          <Text role="heading" variant="titleSmall" color="primary">
-            {t(`about.${section}.heading`)}
-          </Text>
-          <Text variant="bodyMedium">{t(`about.${section}.text`)}</Text>
-        </Card>
-      ))}
+      {SECTIONS.map((section) => [
+        <Text
+          key={section}
+          role="heading"
+          variant="titleSmall"
+          color="primary"
+          centered
+          style={styles.heading}
+        >
+          {t(`about.${section}.heading`)}
+        </Text>,
+        // A whole paragraph is too tall to shrink clear of the bezel.
+        ...t(`about.${section}.text`)
+          .split("\n")
+          .map((sentence) => (
+            <Text
+              key={sentence}
+              variant="bodyMedium"
+              centered
+              style={styles.sentence}
+            >
+              {sentence}
+            </Text>
+          )),
+      ])}
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.sm },
+  sentence: { paddingHorizontal: spacing.sm },
+});

@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { ALERT_STYLES, styleInEffect } from "../../../models/Settings";
-import { AccessOff } from "../../../ui/AccessOff";
-import { ListScreen } from "../../../ui/ListScreen";
+import { AccessOff, OpenSystemSettings } from "../../../ui/AccessOff";
 import { useAskForAccess } from "../../../ui/useAskForAccess";
-import { Choice } from "../components/Choice";
+import { ChoiceScreen } from "../components/ChoiceScreen";
 
 export function AlertStyleScreen() {
   const { t } = useTranslation();
@@ -15,19 +14,17 @@ export function AlertStyleScreen() {
     useAtomValue(settingsAtom).alertStyle,
     canNotify,
   );
+  const choices = ALERT_STYLES.map((alertStyle) => ({
+    title: t(`settings.alertStyles.${alertStyle}`),
+    change: { alertStyle },
+    chosen: alertStyle === inEffect,
+    disabled: !canNotify && alertStyle !== inEffect,
+  }));
 
   return (
-    <ListScreen title={t("settings.alertStyle")}>
+    <ChoiceScreen title={t("settings.alertStyle")} choices={choices}>
       {!canNotify && <AccessOff kind="notifications" />}
-      {ALERT_STYLES.map((alertStyle) => (
-        <Choice
-          key={alertStyle}
-          title={t(`settings.alertStyles.${alertStyle}`)}
-          change={{ alertStyle }}
-          chosen={alertStyle === inEffect}
-          disabled={!canNotify && alertStyle !== inEffect}
-        />
-      ))}
-    </ListScreen>
+      {!canNotify && <OpenSystemSettings />}
+    </ChoiceScreen>
   );
 }

@@ -15,7 +15,7 @@ export function ResetModelScreen({ navigation }: ScreenProps<"ResetModel">) {
       confirmLabel={t("settings.resetConfirm")}
       onConfirm={() => {
         data.resetModel();
-        navigation.goBack();
+        navigation.popTo("Settings", { outcome: "modelReset" });
       }}
       onCancel={navigation.goBack}
     />

@@ -1,34 +1,60 @@
 import { useAtomValue } from "jotai";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { settingsAtom } from "../../../atoms/settingsAtoms";
-import { ROUND_MINUTES } from "../../../models/Session";
+import { useServices } from "../../../atoms/servicesAtom";
+import {
+  roundsInEffectAtom,
+  settingsAtom,
+  thresholdInEffectAtom,
+} from "../../../atoms/settingsAtoms";
+import { ROUND_TARGET_SEC } from "../../../models/Session";
 import { styleInEffect } from "../../../models/Settings";
 import type { ScreenProps } from "../../../navigation/types";
-import { ListScreen } from "../../../ui/ListScreen";
+import { AccessOff } from "../../../ui/AccessOff";
+import { useDurationFormat } from "../../../ui/durations";
+import { InView, ListScreen } from "../../../ui/ListScreen";
 import { Note } from "../../../ui/Note";
 import { Row } from "../../../ui/Row";
 import { useAskForAccess } from "../../../ui/useAskForAccess";
-import { TestAlert } from "../components/TestAlert";
+import { useIsStored } from "../../../ui/useIsStored";
+import { useShownOnce } from "../../../ui/useShownOnce";
+import { QuietWhenAsleep } from "../components/QuietWhenAsleep";
 
-export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+export function SettingsScreen({ navigation, route }: ScreenProps<"Settings">) {
   const { t } = useTranslation();
   const { thresholdSec, rounds, alertStyle, locale } =
     useAtomValue(settingsAtom);
   const canNotify = useAskForAccess("notifications") !== "denied";
+  const duration = useDurationFormat();
+  const thresholdInEffect = useAtomValue(thresholdInEffectAtom);
+  const roundsInEffect = useAtomValue(roundsInEffectAtom);
+  const isReset = useIsStored(route.params?.outcome);
+  useShownOnce(navigation);
+  const appliesNextTime = [t("settings.nextSession")];
+  const { haptics } = useServices();
+  const [wasAlertTested, setAlertTested] = useState(false);
+
+  /** Makers differ in what Bedtime mode lets through, so the wearer can try it. */
+  function testAlert() {
+    haptics.pulse();
+    setAlertTested(true);
+  }
 
   return (
     <ListScreen title={t("settings.title")}>
       <Row
         icon="timer"
         title={t("settings.threshold")}
-        detail={t(`settings.thresholds.${thresholdSec}`)}
+        detail={duration(thresholdSec)}
+        footnotes={thresholdSec === thresholdInEffect ? [] : appliesNextTime}
         onPress={() => navigation.navigate("Threshold")}
       />
       <Row
         icon="repeat"
         title={t("settings.rounds")}
-        detail={`${t("common.rounds", { count: rounds })} · ${t("settings.minutes", { value: rounds * ROUND_MINUTES })}`}
+        detail={`${t("common.rounds", { count: rounds })} · ${duration(rounds * ROUND_TARGET_SEC)}`}
+        footnotes={rounds === roundsInEffect ? [] : appliesNextTime}
         onPress={() => navigation.navigate("Rounds")}
       />
       <Row
@@ -39,8 +65,15 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
         )}
         onPress={() => navigation.navigate("AlertStyle")}
       />
-      {!canNotify && <Note icon="bellOff">{t("access.notificationsOff")}</Note>}
-      <TestAlert />
+      {!canNotify && <AccessOff kind="notifications" />}
+      <Row
+        icon="bellRing"
+        title={t("settings.testAlert")}
+        detail={t("settings.testAlertHint")}
+        onPress={testAlert}
+      />
+      {wasAlertTested && <Note>{t("settings.testAlertHelp")}</Note>}
+      <QuietWhenAsleep />
       <Row
         icon="language"
         title={t("settings.language")}
@@ -52,6 +85,13 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
         title={t("settings.reset")}
         onPress={() => navigation.navigate("ResetModel")}
       />
+      {isReset && (
+        <InView>
+          <Note icon="check" color="success">
+            {t("settings.resetDone")}
+          </Note>
+        </InView>
+      )}
       <Row
         destructive
         icon="delete"

@@ -3,22 +3,17 @@ import { useTranslation } from "react-i18next";
 
 import { settingsAtom } from "../../../atoms/settingsAtoms";
 import { THRESHOLD_CHOICES } from "../../../models/Settings";
-import { ListScreen } from "../../../ui/ListScreen";
-import { Choice } from "../components/Choice";
+import { useDurationFormat } from "../../../ui/durations";
+import { ChoiceScreen } from "../components/ChoiceScreen";
 
 export function ThresholdScreen() {
   const { t } = useTranslation();
+  const duration = useDurationFormat();
   const settings = useAtomValue(settingsAtom);
-  return (
-    <ListScreen title={t("settings.threshold")}>
-      {THRESHOLD_CHOICES.map((thresholdSec) => (
-        <Choice
-          key={thresholdSec}
-          title={t(`settings.thresholds.${thresholdSec}`)}
-          change={{ thresholdSec }}
-          chosen={thresholdSec === settings.thresholdSec}
-        />
-      ))}
-    </ListScreen>
-  );
+  const choices = THRESHOLD_CHOICES.map((thresholdSec) => ({
+    title: duration(thresholdSec),
+    change: { thresholdSec },
+    chosen: thresholdSec === settings.thresholdSec,
+  }));
+  return <ChoiceScreen title={t("settings.threshold")} choices={choices} />;
 }
