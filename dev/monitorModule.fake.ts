@@ -30,29 +30,34 @@ const WORN_IN_THE_DARK = {
 export class FakeMonitorModule implements Spec {
   private events = createNanoEvents();
   motionAccess = true;
-  isSampling = false;
+  service: "stopped" | "sampling" | "paused" = "stopped";
+  /** Each start waits for this, so that a test can make one slow or fail. */
+  beforeStart: () => Promise<unknown> | void = () => {};
 
   hasMotionAccess = () => this.motionAccess;
 
   async start() {
-    this.isSampling = true;
+    await this.beforeStart();
+    this.service = "sampling";
   }
 
   describe() {}
 
   pause() {
-    this.isSampling = false;
+    if (this.service === "sampling") {
+      this.service = "paused";
+    }
   }
 
   stop() {
-    this.isSampling = false;
+    this.service = "stopped";
   }
 
   onSecond = (listener: (second: NativeSecond) => void) =>
     ({ remove: this.events.on("second", listener) }) as EventSubscription;
 
   emitSecond(second: Partial<NativeSecond>) {
-    if (this.isSampling) {
+    if (this.service === "sampling") {
       this.events.emit("second", { ...WORN_IN_THE_DARK, ...second });
     }
   }

@@ -12,7 +12,7 @@ import {
 } from "../../src/features/postures/logic/capture";
 import { liveSessionAtom } from "../../src/features/session/atoms";
 import {
-  offeredPose,
+  poseOfHold,
   templateToReplace,
 } from "../../src/features/session/logic/missedPose";
 import type { Answer } from "../../src/models/ReminderEvent";
@@ -92,8 +92,8 @@ export async function play(
 }
 
 function takeOffer({ store, learning }: HeadlessApp, slot: Slot) {
-  const missed = store.get(liveSessionAtom)?.missed;
-  const pose = missed?.offer?.heldSec === ADD_AFTER_SEC && offeredPose(missed);
+  const offer = store.get(liveSessionAtom)?.missed.offer;
+  const pose = offer?.heldSec === ADD_AFTER_SEC && poseOfHold(offer);
   if (pose) {
     const replaced = templateToReplace(
       slot,
