@@ -23,6 +23,7 @@ export class FakeDevice implements Device {
   uses24HourClock = () => this.is24Hour;
   onBackButton = (listener: () => void) => this.events.on("back", listener);
   onReturn = (listener: () => void) => this.events.on("return", listener);
+  onDim = (listener: () => void) => this.events.on("dim", listener);
   onLeave = (listener: () => void) => this.events.on("leave", listener);
 
   openSystemSettings() {
@@ -45,6 +46,7 @@ export class FakeDevice implements Device {
   dimScreen() {
     this.inFront = false;
     this.dimmed = true;
+    this.events.emit("dim");
   }
 
   pressBack() {

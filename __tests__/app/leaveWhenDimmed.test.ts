@@ -28,6 +28,13 @@ describe("behind a dimmed screen", () => {
     expect(await dimmedFor(2, app)).not.toHaveBeenCalled();
   });
 
+  it("a paused session steps back at once", async () => {
+    const app = await launchInSession();
+    app.session.pause();
+
+    expect(await dimmedFor(0, app)).toHaveBeenCalledTimes(1);
+  });
+
   it("a capture stays, since its Save is to come", async () => {
     const app = await launch();
     await app.training.start({ side: "left", hand: "left" });

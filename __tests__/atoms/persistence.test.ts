@@ -180,6 +180,17 @@ it.each([
   expect(app.watch.storage.writes).toBe(1);
 });
 
+it("storage that takes 19 s a write is written to twice, not for ever", async () => {
+  const app = await launch();
+  app.watch.storage.beforeChange = () =>
+    new Promise((resolve) => setTimeout(resolve, 19_000));
+
+  app.store.set(changeSettingsAtom, { rounds: 1 });
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(app.watch.storage.writes).toBe(2);
+});
+
 it("opening the app writes nothing", async () => {
   expect((await launch()).watch.storage.writes).toBe(0);
 });

@@ -97,6 +97,15 @@ describe("a replay", () => {
     });
   });
 
+  it("adds a missed pose whose 60th second is inside a burst", async () => {
+    const { thresholds } = await replay(faceDown(1000), {
+      missed: SLOT,
+      batchSec: 7,
+    });
+
+    expect(thresholds).toHaveLength(2);
+  });
+
   it("replaces a template to add a missed pose to a full slot", async () => {
     const poses = times(5, { slot: SLOT, path: MADE_UP });
 

@@ -103,9 +103,13 @@ export function fitProblems(screen, { oneScreenful = false } = {}) {
     const { opacity } = getComputedStyle(
       element.closest("[data-testid=list-item]"),
     );
-    const isCut = ({ left, right, top, bottom }) =>
-      isOnScreen({ x: left, y: (top + bottom) / 2 }) !==
-      isOnScreen({ x: right, y: (top + bottom) / 2 });
+    const isCut = ({ left, right, top, bottom }) => {
+      const y = (top + bottom) / 2;
+      return (
+        isOnScreen({ x: middle.x, y }) &&
+        ![left, right].every((x) => isOnScreen({ x, y }))
+      );
+    };
     if (
       opacity > 0.65 &&
       textsOf(element)

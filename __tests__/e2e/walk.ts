@@ -196,7 +196,7 @@ async function history({ launch, look, tap, press, back, watch }) {
   await launch(sampleStores.usual(BEDTIME.getTime()));
   await tap("history.title");
   await look("history", "history.aNight");
-  await look("history-rows", "history.outcome.interrupted");
+  await look("history-rows", "history.outcome.completed");
   for (const [index, name] of [
     "four-rounds",
     "interrupted",

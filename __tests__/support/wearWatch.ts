@@ -34,6 +34,7 @@ export function wearWatch({
       isScreenRound: device.isScreenRound,
       isInFront: device.isInFront,
       randomUuid: device.randomUuid,
+      onDim: (listener) => addEventListener("dim", listener),
       onWake: (listener) => addEventListener("wake", listener),
     },
     localize: {

@@ -93,7 +93,7 @@ export async function play(
 
 function takeOffer({ store, learning }: HeadlessApp, slot: Slot) {
   const offer = store.get(liveSessionAtom)?.missed.offer;
-  const pose = offer?.heldSec === ADD_AFTER_SEC && poseOfHold(offer);
+  const pose = offer && offer.heldSec >= ADD_AFTER_SEC && poseOfHold(offer);
   if (pose) {
     const replaced = templateToReplace(
       slot,

@@ -1,4 +1,4 @@
-import { hasLiveSessionAtom } from "../atoms/historyAtoms";
+import { checkpointAtom, hasLiveSessionAtom } from "../atoms/historyAtoms";
 import type { Store } from "../atoms/store";
 import type { Watch } from "../core/platform/types";
 
@@ -14,6 +14,12 @@ export function leaveWhenDimmed(store: Store, { ticker, device }: Watch) {
   ticker.onTick(({ dimmed }) => {
     dimmedTicks = dimmed && store.get(hasLiveSessionAtom) ? dimmedTicks + 1 : 0;
     if (dimmedTicks === DIMMED_TICKS) {
+      device.leaveApp();
+    }
+  });
+  // A pause has no ticks to count, and its time of day would stand still.
+  device.onDim(() => {
+    if (store.get(checkpointAtom)?.state === "paused") {
       device.leaveApp();
     }
   });

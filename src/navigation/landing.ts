@@ -1,5 +1,5 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
-import { atom, useAtomValue } from "jotai";
+import { atom, useAtomValue, useStore } from "jotai";
 import { useEffect } from "react";
 
 import { hasLiveSessionAtom, pastSessionsAtom } from "../atoms/historyAtoms";
@@ -25,9 +25,16 @@ const trainingStack = (slot: Slot) => ({
   routes: [route("Home"), route("Postures"), route("Training", { slot })],
 });
 
-/** A pose stays put while the wearer chooses, even if the plan ends meanwhile. */
-const isAddingPose = ({ name }: { name: string }) =>
-  name === "MissedPose" || name === "ReplaceTemplate";
+/** Replaces the stack, beneath any question about a missed pose: that pose stays put. */
+function landOn(
+  navigation: NavigationContainerRef<Routes>,
+  { routes }: { routes: { name: string }[] },
+) {
+  const questions = (navigation.getRootState()?.routes ?? [])
+    .filter(({ name }) => name === "MissedPose" || name === "ReplaceTemplate")
+    .map(({ key, name, params }) => ({ key, name, params }));
+  navigation.reset({ routes: [...routes, ...questions] });
+}
 
 const unseenSummaryIdAtom = atom((get) => {
   const last = get(pastSessionsAtom).at(-1);
@@ -51,6 +58,7 @@ export function firstStack({ get }: Store) {
 
 /** The three steps that a session takes by itself. Each waits until the wearer looks. */
 export function useFollowSession(navigation: NavigationContainerRef<Routes>) {
+  const store = useStore();
   const hasLiveSession = useAtomValue(hasLiveSessionAtom);
   const summaryId = useAtomValue(unseenSummaryIdAtom);
   const answeredId = useAtomValue(lastAnsweredAtom);
@@ -58,7 +66,7 @@ export function useFollowSession(navigation: NavigationContainerRef<Routes>) {
   useEffect(
     function sessionBegan() {
       if (hasLiveSession) {
-        navigation.reset(sessionStack());
+        landOn(navigation, sessionStack());
       }
     },
     [hasLiveSession, navigation],
@@ -67,14 +75,7 @@ export function useFollowSession(navigation: NavigationContainerRef<Routes>) {
   useEffect(
     function sessionEnded() {
       if (summaryId) {
-        const open =
-          navigation.getRootState()?.routes.filter(isAddingPose) ?? [];
-        navigation.reset({
-          routes: [
-            ...summaryStack(summaryId).routes,
-            ...open.map(({ key, name, params }) => ({ key, name, params })),
-          ],
-        });
+        landOn(navigation, summaryStack(summaryId));
       }
     },
     [summaryId, navigation],
@@ -82,10 +83,10 @@ export function useFollowSession(navigation: NavigationContainerRef<Routes>) {
 
   useEffect(
     function reminderAnswered() {
-      if (answeredId && hasLiveSession) {
-        navigation.reset(sessionStack());
+      if (answeredId && store.get(hasLiveSessionAtom)) {
+        landOn(navigation, sessionStack());
       }
     },
-    [answeredId, hasLiveSession, navigation],
+    [answeredId, navigation, store],
   );
 }

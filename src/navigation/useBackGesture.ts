@@ -18,8 +18,7 @@ type Source = "swipe" | "button";
 
 /** Sends the back button, and the swipe that it returns, to one action. */
 export function useBackGesture(navigation: NavigationContainerRef<Routes>) {
-  const { device } = useServices();
-  const { reminders } = useServices();
+  const { device, reminders } = useServices();
   const store = useStore();
   const last = useRef({ source: "button", now: -Infinity });
 

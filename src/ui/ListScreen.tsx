@@ -1,19 +1,12 @@
 import { useAtomValue } from "jotai";
-import {
-  Children,
-  isValidElement,
-  type PropsWithChildren,
-  type ReactNode,
-  useEffect,
-  useRef,
-  useState,
-} from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, type ScrollView, StyleSheet, View } from "react-native";
 
 import { useServices } from "../atoms/servicesAtom";
 import { writeFailureAtom } from "../atoms/storageStatusAtoms";
 import { ListItem } from "./ListItem";
+import { offsetOfInView, stackItems } from "./listLayout";
 import { Note } from "./Note";
 import { RetryButton } from "./RetryButton";
 import { Scroller } from "./Scroller";
@@ -27,11 +20,6 @@ interface Props {
   /** What stands above the title. */
   crest?: ReactNode;
   children: ReactNode;
-}
-
-/** Marks the child of a `ListScreen` that it scrolls to the middle. */
-export function InView({ children }: PropsWithChildren) {
-  return children;
 }
 
 /** A title and a column of items, each child being one. */
@@ -57,18 +45,16 @@ export function ListScreen({ title, crest = <TimeOfDay />, children }: Props) {
     </Note>,
     <RetryButton key="retry" onRetry={data.saveNow} />,
   ];
-  const items = stack([header, unsaved, children], heights, topMargin);
+  const items = stackItems([header, unsaved, children], heights, topMargin);
 
-  const opened = items.find(
-    ({ element, height }) => element.type === InView && height > 0,
-  );
-  const openedOffset =
-    opened && opened.top + (opened.height - screenHeight) / 2;
+  const openedOffset = offsetOfInView(items, screenHeight, endMargin);
   useEffect(() => {
-    if (openedOffset !== undefined) {
+    if (openedOffset !== null) {
       scroller.current?.scrollTo({ y: openedOffset, animated: false });
+      // On the first frame, the native driver can miss that scroll.
+      offset.setValue(openedOffset);
     }
-  }, [openedOffset]);
+  }, [offset, openedOffset]);
 
   return (
     <Scroller
@@ -94,23 +80,6 @@ export function ListScreen({ title, crest = <TimeOfDay />, children }: Props) {
       ))}
     </Scroller>
   );
-}
-
-/** Each element, with where it lies when they stand one beneath another. */
-function stack(
-  children: ReactNode,
-  heights: Record<string, number>,
-  firstTop: number,
-) {
-  let nextTop = firstTop;
-  return Children.toArray(children)
-    .filter(isValidElement)
-    .map((element) => {
-      const key = String(element.key);
-      const item = { key, element, top: nextTop, height: heights[key] ?? 0 };
-      nextTop += item.height + spacing.xs;
-      return item;
-    });
 }
 
 const styles = StyleSheet.create({

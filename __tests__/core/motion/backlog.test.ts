@@ -78,6 +78,12 @@ describe("sensor time", () => {
     expect(taken(FIRST, span(-900, 0)).at(-1)).toEqual([0]);
   });
 
+  it("is followed when it stood still through a long gap", () => {
+    expect(
+      taken(FIRST, ...times(13, []), span(1100, 2000), span(2100, 3000)).at(-1),
+    ).toEqual([3000]);
+  });
+
   it("leaves no window behind when it jumps", () => {
     const wild = makeWindow({ t: 1e12 });
 

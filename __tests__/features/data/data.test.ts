@@ -109,7 +109,9 @@ it.each([
 ])(
   "from %s, a failed %s goes on saying that nothing was erased",
   async (link, action, confirm) => {
-    const app = await openApp(watchWith({ sessions: [makeSession()] }));
+    const app = await openApp(
+      watchWith({ templates: [], sessions: [makeSession()] }),
+    );
     app.watch.storage.failsToWrite = true;
 
     await tap(link, action, confirm);

@@ -4,7 +4,8 @@ import type { MotionWindow } from "../../models/MotionWindow";
 export const LONGEST_BURST_SEC = 10;
 
 /** A burst can just miss its tick, and end partway through a second. */
-const MAX_OWED_SEC = LONGEST_BURST_SEC + 2;
+const LEEWAY_SEC = 2;
+const MAX_OWED_SEC = LONGEST_BURST_SEC + LEEWAY_SEC;
 
 /** A second that lacks only this much of its end is taken, so that jitter delays none. */
 const JITTER_MS = 200;
@@ -62,9 +63,14 @@ export function takeSeconds(
   return { backlog: { ...backlog, owedSec, takenTo, windows }, seconds };
 }
 
+/** How far off the pairing can be, in seconds. Only bursts blur it. */
+export function leewayOf({ burstSec }: Backlog): number {
+  return Math.round(burstSec) > 1 ? LEEWAY_SEC : 0;
+}
+
 /** Whether the next delivery is late, going by the length of the last. */
-export function isOverdue({ quietSec, burstSec }: Backlog): boolean {
-  return quietSec >= burstSec;
+export function isOverdue(backlog: Backlog): boolean {
+  return backlog.quietSec >= backlog.burstSec + leewayOf(backlog);
 }
 
 export function hasStopped({ quietSec }: Backlog): boolean {
@@ -85,11 +91,13 @@ function receive(
   if (!oldest || !newest) {
     return { ...before, owedSec, quietSec: before.quietSec + dueSec };
   }
-  const aheadSec = (newest.t - before.takenTo) / 1000;
-  const isInStep = aheadSec > -1 && aheadSec < owedSec + 2;
-  const takenTo = isInStep
-    ? before.takenTo
-    : lineUp(oldest.t, newest.t, owedSec);
+  const hasFallenBehind = oldest.t <= before.takenTo - JITTER_MS;
+  const hasRunAhead =
+    newest.t >= before.takenTo + (owedSec + LEEWAY_SEC) * 1000;
+  const takenTo =
+    hasFallenBehind || hasRunAhead
+      ? lineUp(oldest.t, newest.t, owedSec)
+      : before.takenTo;
   return {
     owedSec,
     takenTo,

@@ -10,7 +10,9 @@ import {
 
 const SLICE_MS = 100;
 const SLICES_PER_WINDOW = 10;
-const SLICES_PER_BURST = (LONGEST_BURST_SEC * 1000) / SLICE_MS;
+
+/** A burst, and the second by which it can miss its tick. */
+const SLICES_PER_BURST = ((LONGEST_BURST_SEC + 1) * 1000) / SLICE_MS;
 
 /** Every number here is a slice number: sensor time in tenths of a second. */
 export interface Windowing {

@@ -3,7 +3,7 @@ import type { Watch } from "./types";
 export type Timeouts = ReturnType<typeof createTimeouts>;
 
 /**
- * No one clock always runs: JS timers stop when the app leaves the front, and
+ * No one clock always runs: JS timers stop when the activity pauses, and
  * ticks when the service does. So a time-out ends on its JS timer, or on the
  * first tick or return after it is due.
  */

@@ -97,6 +97,8 @@ export interface Device {
   /** The wearer is looking again: the app was opened, or its screen woke. */
   onReturn(listener: () => void): Unsubscribe;
   onLeave(listener: () => void): Unsubscribe;
+  /** The screen went dim with the app still on it. */
+  onDim(listener: () => void): Unsubscribe;
 }
 
 /** All that the app asks of the watch. An entry point hands it in. */

@@ -4,6 +4,8 @@ import type { KeyValueStorage } from "../platform/types";
 import { encodeRecords, ENTITIES, type Entity, ENTITY_KEYS } from "./format";
 
 const WRITE_LIMIT_MS = 5000;
+/** Longer, or storage that is only slow would be written to for ever. */
+const RETRY_LIMIT_MS = 20_000;
 const RETRY_STEP_MS = 5000;
 const SLOWEST_RETRY_MS = 60_000;
 
@@ -36,6 +38,7 @@ export function createWriter({
   let isErasing = false;
   let isWiped = false;
   let failedTries = 0;
+  let successes = 0;
   const flush = oneAtATime(writeUnsaved);
   const retry = timeouts.create(flush);
 
@@ -71,8 +74,12 @@ export function createWriter({
 
     const written = write(entities);
     try {
-      await timeouts.limit(written, WRITE_LIMIT_MS);
+      await timeouts.limit(
+        written,
+        failedTries === 0 ? WRITE_LIMIT_MS : RETRY_LIMIT_MS,
+      );
       failedTries = 0;
+      successes += 1;
       afterWrite(null);
       return true;
     } catch {
@@ -81,13 +88,18 @@ export function createWriter({
       failedTries += 1;
       afterWrite({ tries: failedTries, of: isErasing ? "erase" : "save" });
       retry.start(Math.min(failedTries * RETRY_STEP_MS, SLOWEST_RETRY_MS));
-      // If it was only slow, it may yet land on top of a newer one.
-      written.then(
-        () => queue(entities),
-        () => {},
-      );
+      repairIfItLandsLate(written, entities);
       return false;
     }
+  }
+
+  /** A write that was only slow may yet land on top of a newer one. */
+  function repairIfItLandsLate(written: Promise<void>, entities: Entity[]) {
+    const successesBefore = successes;
+    written.then(
+      () => successes > successesBefore && queue(entities),
+      () => {},
+    );
   }
 
   function write(entities: Entity[]) {

@@ -27,12 +27,15 @@ it("the system's languages come in the wearer's order", () => {
   expect(wearWatch().watch.device.languages()).toEqual(["fr", "en"]);
 });
 
-it("going to the background is leaving", () => {
+it.each([
+  ["onLeave", ["change", "background"]],
+  ["onDim", ["dim"]],
+])("%s hears the native event %j", (method, event) => {
   const { watch, emit } = wearWatch();
   const listener = jest.fn();
-  watch.device.onLeave(listener);
+  watch.device[method](listener);
 
-  emit("change", "background");
+  emit(...event);
 
   expect(listener).toHaveBeenCalledTimes(1);
 });

@@ -46,12 +46,31 @@ describe("a night", () => {
       null,
     ],
     ["counted however long it rested", { restedSec: 500 }, 90],
-    ["a gap if its session ran for no time", { rounds: [] }, null],
+    [
+      "a gap if it ran for 59 s",
+      { rounds: [makeRound({ elapsedSec: 59, matchedSec: 0 })] },
+      null,
+    ],
+    [
+      "a zero if it ran for 60 s",
+      { rounds: [makeRound({ elapsedSec: 60, matchedSec: 0 })] },
+      0,
+    ],
   ])("is %s", (_, session, matchedSec) => {
     expect(weekOf([startedAt(januaryAt(14, 23), session)]).at(-1)).toBe(
       matchedSec,
     );
   });
+});
+
+it("from noon, the week still ends with last night until tonight has a session", () => {
+  const week = weekOfNights(
+    [startedAt(januaryAt(14, 23))],
+    januaryAt(15, 12),
+    0,
+  );
+
+  expect(week.at(-1).matchedSec).toBe(90);
 });
 
 it("a week with no session is seven gaps", () => {

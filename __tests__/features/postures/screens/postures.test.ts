@@ -91,6 +91,17 @@ describe("a slot", () => {
     expect(screen.queryByText(/^Deleted/)).toBeNull();
   });
 
+  it("calls it deleted once a retry has worked", async () => {
+    const app = await openApp(withTemplates(3));
+    app.watch.storage.failsToWrite = true;
+    await tap("Postures", SLOT, "Template 2", "Delete");
+
+    app.watch.storage.failsToWrite = false;
+    await tap("Retry");
+
+    expect(screen.getByText(/^Deleted/)).toBeVisible();
+  });
+
   it("refuses to delete the last template during a session, and says why", async () => {
     const app = await openInSession();
     await app.pressBack();

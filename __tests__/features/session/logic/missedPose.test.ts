@@ -89,6 +89,13 @@ describe("an offer", () => {
     expect(offeredSec(heldFor(40).play(60, MOVING))).toBeNull();
   });
 
+  it("has its 60 s run on through a pause", () => {
+    const resumed = heldFor(40).pause().resumeAfter(59);
+    expect(offeredSec(resumed)).toBe(40);
+
+    expect(offeredSec(resumed.tick(MOVING))).toBeNull();
+  });
+
   it("outlasts the end of its hold", () => {
     expect(offeredSec(heldFor(40).play(5, A).pause())).toBe(40);
   });

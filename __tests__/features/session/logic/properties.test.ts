@@ -68,7 +68,7 @@ function bareTimer(thresholdSec) {
       thresholdSec,
     );
     timer = judgement.timer;
-    return judgement.reminds;
+    return judgement.remindOf !== null;
   }
   return ({ pose, paused, stalledSec }) => {
     if (paused) {

@@ -85,15 +85,23 @@ describe("the sensor", () => {
     ).toBe("resting");
   });
 
+  it("gives no sign by reading off the wrist", () => {
+    expect(
+      sleeperAfter(200)
+        .tick(A, { ...DARK, worn: false })
+        .status(),
+    ).toBe("resting");
+  });
+
   it("gives no sign by matching another template", () => {
     expect(sleeperAfter(200).play(5, B, DARK).status()).toBe("resting");
   });
 
-  it("gives no sign from a motor that ran a burst late", () => {
+  it("gives no sign from a motor that ran a burst late, give or take 2 s", () => {
     const player = sleeperAfter(110)
       .play(9, NO_WINDOW, DARK)
       .burst(times(10, A), DARK);
 
-    expect(player.play(2, MOVING, DARK).status()).toBe("resting");
+    expect(player.play(2 + 2, MOVING, DARK).status()).toBe("resting");
   });
 });

@@ -72,12 +72,12 @@ describe("with bursts of 5 s, the label", () => {
   const afterABurst = () =>
     sessionPlayer().play(4, NO_WINDOW).burst(times(5, A));
 
-  it("reads Matching while the next is due", () => {
-    expect(afterABurst().play(4, NO_WINDOW).status()).toBe("matching");
+  it("reads Matching while the next is up to a second late", () => {
+    expect(afterABurst().play(6, NO_WINDOW).status()).toBe("matching");
   });
 
-  it("reads No match once the next is late", () => {
-    expect(afterABurst().play(5, NO_WINDOW).status()).toBe("noMatch");
+  it("reads No match once the next is 2 s late", () => {
+    expect(afterABurst().play(7, NO_WINDOW).status()).toBe("noMatch");
   });
 });
 

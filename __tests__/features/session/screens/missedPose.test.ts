@@ -76,7 +76,7 @@ describe("while the wearer chooses", () => {
 
     await choose(RIGHT_LEFT);
 
-    expect(screen.getByText("Session done")).toBeVisible();
+    expect(button("Done")).toBeVisible();
   });
 
   it("no reminder covers the question", async () => {

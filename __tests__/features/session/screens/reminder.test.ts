@@ -41,12 +41,11 @@ describe("the reminder overlay", () => {
     expect(app.live().record.state).toBe("running");
   });
 
-  it("takes no answer from a tap that lands as it appears", async () => {
+  it("takes no answer from a tap in its first half second", async () => {
     const app = await openInSession();
-    await tap("Pause", "Resume");
-    await wait(1000);
     await app.pass(11);
 
+    await wait(499);
     await tapAtOnce("False alarm");
 
     expect(await app.saved("events")).toMatchObject([{ feedback: "none" }]);
@@ -81,6 +80,14 @@ describe("a reminder that comes while End asks", () => {
     await asking();
 
     expect(screen.queryByText("False alarm")).toBeNull();
+  });
+
+  it("goes with the session if End is confirmed", async () => {
+    await asking();
+
+    await tap("End");
+
+    expect(screen.getByText("Session ended")).toBeVisible();
   });
 
   it("shows once the wearer goes back from the question", async () => {
@@ -125,6 +132,14 @@ describe("a reminder on the plan's last second", () => {
     await tap("Accurate");
 
     expect(screen.getByLabelText("Accurate 1")).toBeVisible();
+  });
+
+  it("has its answer acknowledged on Summary", async () => {
+    await reachIt();
+
+    await tap("Accurate");
+
+    expect(screen.getByText("Made looser")).toBeVisible();
   });
 
   it("gives way to Summary after five minutes on screen", async () => {

@@ -1,3 +1,4 @@
+import { acknowledgementAtom } from "../../../../src/features/session/atoms";
 import { poseOfHold } from "../../../../src/features/session/logic/missedPose";
 import { makeTemplate, tilted, times } from "../../../support/builders";
 import { launchInSession, watchWith } from "../../../support/launch";
@@ -136,7 +137,7 @@ describe("an answer is acknowledged", () => {
 
       app.answer(given);
 
-      expect(app.live().acknowledgement).toEqual({ title, detail });
+      expect(app.store.get(acknowledgementAtom)).toEqual({ title, detail });
     },
   );
 
@@ -144,10 +145,10 @@ describe("an answer is acknowledged", () => {
     const app = await falseAlarmAt(0);
 
     await app.pass(3);
-    expect(app.live().acknowledgement).not.toBeNull();
+    expect(app.store.get(acknowledgementAtom)).not.toBeNull();
 
     await app.pass(1);
-    expect(app.live().acknowledgement).toBeNull();
+    expect(app.store.get(acknowledgementAtom)).toBeNull();
   });
 });
 
@@ -173,6 +174,18 @@ describe("a missed pose", () => {
       gravityMean: tilted(1.2).map((value) => expect.closeTo(value, 9)),
       matchThreshold: 0.93,
     });
+  });
+
+  it("is no longer offered 60 s into a pause", async () => {
+    const app = await session();
+    await app.hold(1.2, 30);
+    app.session.pause();
+
+    jest.advanceTimersByTime(59_999);
+    expect(app.live().missed.offer).not.toBeNull();
+
+    jest.advanceTimersByTime(1);
+    expect(app.live().missed.offer).toBeNull();
   });
 
   it("is no longer offered once it is added", async () => {

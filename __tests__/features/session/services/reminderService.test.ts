@@ -208,7 +208,7 @@ describe("an unanswered reminder", () => {
 
   it("is gone when the app is opened five minutes after the ticks stopped", async () => {
     const { app } = await reminded();
-    app.session.end();
+    app.session.pause();
     await app.pass(300);
 
     app.watch.device.returnToApp();

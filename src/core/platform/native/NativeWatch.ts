@@ -10,7 +10,8 @@ export interface Spec extends TurboModule {
   versionName(): string;
   isScreenRound(): boolean;
   isInFront(): boolean;
-  /** The screen left ambient mode with the app still resumed. */
+  /** The screen entered ambient mode, or left it, with the app still resumed. */
+  readonly onDim: CodegenTypes.EventEmitter<void>;
   readonly onWake: CodegenTypes.EventEmitter<void>;
 }
 

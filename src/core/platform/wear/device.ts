@@ -20,11 +20,16 @@ export function createWearDevice({
   linking,
   localize,
 }: DeviceModules): Device {
-  const events = createNanoEvents<{ return(): void; leave(): void }>();
+  const events = createNanoEvents<{
+    return(): void;
+    leave(): void;
+    dim(): void;
+  }>();
   appState.addEventListener("change", (state) =>
     events.emit(state === "active" ? "return" : "leave"),
   );
   // On Wear OS 6 the app stays "active" all through ambient mode.
+  watch.onDim(() => events.emit("dim"));
   watch.onWake(() => events.emit("return"));
 
   return {
@@ -51,6 +56,7 @@ export function createWearDevice({
     },
 
     onReturn: (listener) => events.on("return", listener),
+    onDim: (listener) => events.on("dim", listener),
     onLeave: (listener) => events.on("leave", listener),
   };
 }

@@ -6,13 +6,16 @@ import {
   totalOf,
 } from "../../../models/sessionStats";
 
+/** A session that was started by a slip is no perfect night. */
+const SHORTEST_NIGHT_SEC = 60;
+
 export interface Night {
   began: Date;
   /** Null for a night with no session, or one that went mostly unsensed. */
   matchedSec: number | null;
 }
 
-/** Seven nights, oldest first. With `weeksAgo` at 0, the last is the one that `now` is in. */
+/** Seven nights, oldest first. Before midnight, tonight is one only once it has a session. */
 export function weekOfNights(
   sessions: Session[],
   now: Date,
@@ -22,8 +25,13 @@ export function weekOfNights(
     session,
     nightMs: startOfNight(new Date(session.startedAt)).getTime(),
   }));
+  const tonightMs = startOfNight(now).getTime();
+  const isTonightToCome =
+    now.getHours() >= 12 && !dated.some(({ nightMs }) => nightMs === tonightMs);
+  const latest = weeksAgo * 7 + (isTonightToCome ? 1 : 0);
+
   return [6, 5, 4, 3, 2, 1, 0].map((nightsAgo) => {
-    const began = startOfNight(now, weeksAgo * 7 + nightsAgo);
+    const began = startOfNight(now, latest + nightsAgo);
     const own = dated.filter(({ nightMs }) => nightMs === began.getTime());
     return { began, matchedSec: matchedIn(own.map(({ session }) => session)) };
   });
@@ -40,7 +48,7 @@ export function averageOf(nights: Night[]): number | null {
 function matchedIn(sessions: Session[]): number | null {
   const total = (stat: "elapsedSec" | "matchedSec") =>
     sumOver(sessions, (session) => totalOf(session, stat));
-  return total("elapsedSec") === 0 || isMostlyUnsensed(sessions)
+  return total("elapsedSec") < SHORTEST_NIGHT_SEC || isMostlyUnsensed(sessions)
     ? null
     : total("matchedSec");
 }

@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { clockAtom } from "../../../atoms/clockAtom";
 import { pastSessionsAtom } from "../../../atoms/historyAtoms";
-import { someUnreadableAtom } from "../../../atoms/storageStatusAtoms";
+import {
+  someUnreadableAtom,
+  writeFailureAtom,
+} from "../../../atoms/storageStatusAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
 import type { ScreenProps } from "../../../navigation/types";
 import { Caption } from "../../../ui/Caption";
@@ -26,11 +29,12 @@ export function HistoryScreen({ navigation }: ScreenProps<"History">) {
   const sessions = useAtomValue(pastSessionsAtom);
   const templates = useAtomValue(templatesAtom);
   const someUnreadable = useAtomValue(someUnreadableAtom);
+  const failure = useAtomValue(writeFailureAtom);
   const now = new Date(useAtomValue(clockAtom));
   const [shown, setShown] = useState(FIRST_PAGE);
   const hasSessions = sessions.length > 0;
 
-  if (!hasSessions && templates.length === 0 && !someUnreadable) {
+  if (!hasSessions && templates.length === 0 && !someUnreadable && !failure) {
     return (
       <MessageScreen
         icon="night"

@@ -12,7 +12,8 @@ import {
 } from "../../../models/Slot";
 import type { ScreenProps } from "../../../navigation/types";
 import { Caption } from "../../../ui/Caption";
-import { InView, ListScreen } from "../../../ui/ListScreen";
+import { InView } from "../../../ui/listLayout";
+import { ListScreen } from "../../../ui/ListScreen";
 import { Note } from "../../../ui/Note";
 import { useShownOnce } from "../../../ui/useShownOnce";
 import { StartSession } from "../../session/components/StartSession";

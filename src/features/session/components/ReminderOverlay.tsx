@@ -15,6 +15,9 @@ import { guardTapsAtom } from "../../../ui/tapGuard";
 import { Text } from "../../../ui/Text";
 import { colors } from "../../../ui/theme";
 
+/** A tap this soon after it appears was meant for the screen beneath. */
+const TOO_SOON_MS = 500;
+
 interface Props {
   at: Date;
   isOld: boolean;
@@ -25,9 +28,8 @@ export function ReminderOverlay({ at, isOld, onAnswer }: Props) {
   const { t } = useTranslation();
   const timeOfDay = useTimeFormat();
 
-  // A tap that lands as the overlay appears was meant for the screen beneath.
   const guardTaps = useSetAtom(guardTapsAtom);
-  useEffect(guardTaps, [guardTaps]);
+  useEffect(() => guardTaps(TOO_SOON_MS), [guardTaps]);
 
   const giving = (answer: Answer) => ({
     label: t(`reminder.answers.${answer}`),

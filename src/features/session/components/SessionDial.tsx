@@ -1,3 +1,4 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +8,7 @@ import { ProgressRing } from "../../../ui/ProgressRing";
 import { Segments } from "../../../ui/Segments";
 import { TimeOfDay } from "../../../ui/TimeOfDay";
 import { useScreenShape } from "../../../ui/useScreenShape";
+import { acknowledgementAtom } from "../atoms";
 import type { LiveSession } from "../logic/liveSession";
 import { AcknowledgementLines } from "./AcknowledgementLines";
 import { MatchMeter } from "./MatchMeter";
@@ -20,7 +22,8 @@ interface Props {
 
 export function SessionDial({ live, controls }: Props) {
   const { isRound } = useScreenShape();
-  const { record, acknowledgement, missed } = live;
+  const acknowledgement = useAtomValue(acknowledgementAtom);
+  const { record, missed } = live;
   const plan = perPlannedRound(record, "elapsedSec").map(
     (seconds) => (seconds ?? 0) / record.roundTargetSec,
   );

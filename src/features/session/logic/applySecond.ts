@@ -1,3 +1,4 @@
+import { leewayOf } from "../../../core/motion/backlog";
 import type { Session } from "../../../models/Session";
 import type { LiveSession } from "./liveSession";
 import { trackMissed } from "./missedPose";
@@ -16,7 +17,7 @@ export function applySecond(
   lateSec: number,
 ) {
   const rest = watchForLife(before.rest, wrist);
-  const { timer, counted, reminds } = judgeSecond(
+  const { timer, counted, remindOf } = judgeSecond(
     before.timer,
     isResting(rest) ? NOTHING : wrist,
     before.record.thresholdSec,
@@ -24,13 +25,15 @@ export function applySecond(
   const live: LiveSession = {
     ...before,
     record: counted
-      ? addMatched(before.record, lateSec, reminds)
+      ? addMatched(before.record, lateSec, remindOf !== null)
       : addUnmatched(before.record, wrist, rest),
     timer,
-    rest: reminds ? countReminder(rest, lateSec) : rest,
+    rest: remindOf
+      ? countReminder(rest, lateSec + leewayOf(before.backlog))
+      : rest,
     missed: trackMissed(before.missed, wrist),
   };
-  return { live, reminds };
+  return { live, remindOf };
 }
 
 function addUnmatched(record: Session, { state }: Wrist, rest: Rest): Session {

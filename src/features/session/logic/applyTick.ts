@@ -73,8 +73,8 @@ export function applyTick(
     });
     const step = applySecond(live, wrist, lateSec);
     live = step.live;
-    if (step.reminds && wrist.state === "matched") {
-      remindOf.push(wrist);
+    if (step.remindOf) {
+      remindOf.push(step.remindOf);
     }
   }
 

@@ -7,7 +7,7 @@ import {
   markActive,
   type Moment,
 } from "./liveSession";
-import { endHold } from "./missedPose";
+import { ageOffer, endHold } from "./missedPose";
 import { disarm } from "./timer";
 
 export function pauseSession(before: LiveSession, moment: Moment): LiveSession {
@@ -19,7 +19,13 @@ export function pauseSession(before: LiveSession, moment: Moment): LiveSession {
 export function resumeSession(live: LiveSession, moment: Moment): LiveSession {
   const record: Session = { ...live.record, state: "running" };
   return markActive(
-    { ...live, record, timer: disarm(live.timer), countedTo: moment.now },
+    {
+      ...live,
+      record,
+      timer: disarm(live.timer),
+      missed: ageOffer(live.missed, (moment.now - live.lastActive) / 1000),
+      countedTo: moment.now,
+    },
     moment,
   );
 }

@@ -6,7 +6,6 @@ import {
   type Session,
 } from "../../../models/Session";
 import type { Settings } from "../../../models/Settings";
-import type { Acknowledgement } from "./acknowledgement";
 import { type Missed, NOTHING_MISSED } from "./missedPose";
 import { AWAKE, type Rest } from "./rest";
 import { FRESH_TIMER, type Timer } from "./timer";
@@ -30,7 +29,6 @@ export interface LiveSession {
   /** The directions that "False alarm" has noted. */
   hushed: Vector[];
   rest: Rest;
-  acknowledgement: Acknowledgement | null;
   /** Monotonic time up to which elapsed seconds are counted. */
   countedTo: number;
   /** Monotonic time of the last tick, start, pause or resume. */
@@ -65,7 +63,6 @@ export function beginSession(
     directions: {},
     hushed: [],
     rest: AWAKE,
-    acknowledgement: null,
     countedTo: now,
     lastActive: now,
   };

@@ -35,7 +35,7 @@ export interface Missed {
 export const NOTHING_MISSED: Missed = { hold: null, offer: null };
 
 export function trackMissed(before: Missed, wrist: Wrist): Missed {
-  const offer = ageOffer(before);
+  const { offer } = ageOffer(before, 1);
   if (wrist.state === "moving" || wrist.state === "silent") {
     return { hold: before.hold, offer };
   }
@@ -48,6 +48,14 @@ export function trackMissed(before: Missed, wrist: Wrist): Missed {
   return {
     hold,
     offer: isOnOffer ? { ...hold, leftSec: OFFER_FOR_SEC } : offer,
+  };
+}
+
+export function ageOffer({ hold, offer }: Missed, seconds: number): Missed {
+  const stands = offer && offer.leftSec > seconds;
+  return {
+    hold,
+    offer: stands ? { ...offer, leftSec: offer.leftSec - seconds } : null,
   };
 }
 
@@ -91,12 +99,6 @@ export function templateToReplace(
   return inSlot(templates, slot).reduce((longest, template) =>
     lastUsed(template) < lastUsed(longest) ? template : longest,
   );
-}
-
-function ageOffer({ offer }: Missed) {
-  return offer && offer.leftSec > 1
-    ? { ...offer, leftSec: offer.leftSec - 1 }
-    : null;
 }
 
 function extendHold(

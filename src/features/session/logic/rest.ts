@@ -5,6 +5,9 @@ import type { Wrist } from "./wrist";
 const REMINDERS_BEFORE_REST = 5;
 const MOTOR_SEC = 2;
 
+/** "offWrist" is none, since a loose strap can report it of a sleeper. */
+const SIGNS_OF_LIFE: Wrist["state"][] = ["moving", "unknown", "hushed"];
+
 export interface Rest {
   /** Reminders since the last sign of life. */
   unheeded: number;
@@ -26,7 +29,7 @@ export function watchForLife(rest: Rest, { state }: Wrist): Rest {
   if (rest.shakenSec > 0) {
     return { ...rest, shakenSec: rest.shakenSec - 1 };
   }
-  return state === "matched" || state === "silent" ? rest : signOfLife(rest);
+  return SIGNS_OF_LIFE.includes(state) ? signOfLife(rest) : rest;
 }
 
 /** When samples come in bursts, the motor runs `lateSec` after the reminder's second. */

@@ -1,5 +1,5 @@
 import { isSameSlot, type Slot } from "../../../models/Slot";
-import type { Wrist } from "./wrist";
+import type { Match, Wrist } from "./wrist";
 
 const COOLDOWN_SEC = 15;
 
@@ -20,7 +20,8 @@ export interface Judgement {
   timer: Timer;
   /** Whether the second counts as matched. */
   counted: boolean;
-  reminds: boolean;
+  /** The match, if a reminder is due. */
+  remindOf: Match | null;
 }
 
 export const FRESH_TIMER: Timer = {
@@ -37,12 +38,13 @@ export function judgeSecond(
   wrist: Wrist,
   thresholdSec: number,
 ): Judgement {
-  const match = wrist.state === "matched" ? wrist.template : null;
-  const isReliable = match !== null && isSameSlot(match, before.armedSlot);
+  const match = wrist.state === "matched" ? wrist : null;
+  const slot = match && match.template;
+  const isReliable = slot !== null && isSameSlot(slot, before.armedSlot);
   const tracked: Timer = {
     ...before,
-    armedSlot: match,
-    timedSlot: isReliable ? match : before.timedSlot,
+    armedSlot: slot,
+    timedSlot: isReliable ? slot : before.timedSlot,
   };
 
   if (before.cooldownSec > 0) {
@@ -53,7 +55,7 @@ export function judgeSecond(
     return uncounted({ ...tracked, status: reasonForWaiting(wrist) });
   }
 
-  const keptSec = isSameSlot(match, before.timedSlot)
+  const keptSec = isSameSlot(slot, before.timedSlot)
     ? before.accumulatedSec
     : 0;
   const accumulatedSec = keptSec + 1;
@@ -61,7 +63,7 @@ export function judgeSecond(
     return {
       timer: { ...tracked, status: "matching", accumulatedSec },
       counted: true,
-      reminds: false,
+      remindOf: null,
     };
   }
   return {
@@ -72,7 +74,7 @@ export function judgeSecond(
       cooldownSec: COOLDOWN_SEC,
     },
     counted: true,
-    reminds: true,
+    remindOf: match,
   };
 }
 
@@ -87,5 +89,5 @@ function reasonForWaiting({ state }: Wrist): TimerStatus {
 }
 
 function uncounted(timer: Timer): Judgement {
-  return { timer, counted: false, reminds: false };
+  return { timer, counted: false, remindOf: null };
 }

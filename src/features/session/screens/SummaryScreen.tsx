@@ -16,6 +16,7 @@ import { useDayAndTimeFormat } from "../../../ui/dateFormats";
 import { useGapFormat } from "../../../ui/durations";
 import { FixedScreen } from "../../../ui/FixedScreen";
 import { Text } from "../../../ui/Text";
+import { acknowledgementAtom } from "../atoms";
 import { SummaryCounts } from "../components/SummaryCounts";
 import { SummaryLead } from "../components/SummaryLead";
 import { blindnessOf, remarksOn } from "../logic/summary";
@@ -27,6 +28,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
   const { t } = useTranslation();
   const dayAndTime = useDayAndTimeFormat();
   const describeGap = useGapFormat();
+  const acknowledgement = useAtomValue(acknowledgementAtom);
   const clock = useAtomValue(clockAtom);
   const { sessionId } = route.params;
   const session = useAtomValue(pastSessionsAtom).find(
@@ -49,6 +51,9 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
     return null;
   }
   const isRecent = clock - Date.parse(session.lastActiveAt) <= RECENT_MS;
+  const heading = isRecent
+    ? t(`summary.title.${session.state}`)
+    : dayAndTime(session.startedAt);
   const blindness = blindnessOf(session);
   const gaps = gapsOf(session).filter((gap) => gap !== blindness?.gap);
   const notes = [
@@ -73,9 +78,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
         fixedSize
         style={styles.title}
       >
-        {isRecent
-          ? t(`summary.title.${session.state}`)
-          : dayAndTime(session.startedAt)}
+        {acknowledgement ? t(`acknowledge.${acknowledgement.title}`) : heading}
       </Text>
       <SummaryLead
         session={session}

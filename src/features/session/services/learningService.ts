@@ -11,7 +11,7 @@ import {
 } from "../../../models/PostureTemplate";
 import type { Answer, ReminderEvent } from "../../../models/ReminderEvent";
 import type { Slot } from "../../../models/Slot";
-import { liveSessionAtom } from "../atoms";
+import { acknowledgementAtom, liveSessionAtom } from "../atoms";
 import {
   type Acknowledgement,
   acknowledgementOf,
@@ -31,9 +31,7 @@ export function createLearningService(
   device: Device,
   timeouts: Timeouts,
 ) {
-  const moment = timeouts.create(() =>
-    changeLive(() => ({ acknowledgement: null })),
-  );
+  const moment = timeouts.create(() => store.set(acknowledgementAtom, null));
 
   function takeAnswer(event: ReminderEvent, answer: Answer) {
     const tuned = store.set(recordAnswerAtom, event, answer);
@@ -89,7 +87,7 @@ export function createLearningService(
   }
 
   function acknowledge(acknowledgement: Acknowledgement) {
-    changeLive(() => ({ acknowledgement }));
+    store.set(acknowledgementAtom, acknowledgement);
     moment.start(ACKNOWLEDGE_MS);
   }
 

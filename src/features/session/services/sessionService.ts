@@ -21,6 +21,7 @@ import { isCheckpointDue } from "../logic/checkpoint";
 import { endEarly, pauseSession, resumeSession } from "../logic/commands";
 import { closeIfStale, closeOrphan, msUntilStale } from "../logic/interruption";
 import { beginSession, type LiveSession } from "../logic/liveSession";
+import { NOTHING_MISSED } from "../logic/missedPose";
 import { isResting } from "../logic/rest";
 import type { ReminderService } from "./reminderService";
 
@@ -47,6 +48,7 @@ export function createSessionService({
 }: Dependencies) {
   // No tick comes to end a session that is paused, or whose service died.
   const watchdog = timeouts.create(endIfStale);
+  const offerInPause = timeouts.create(dropOfferIfPaused);
   const current = () => store.get(liveSessionAtom);
   const thisMoment = () => ({
     now: device.now(),
@@ -98,6 +100,14 @@ export function createSessionService({
     if (live?.record.state === "running") {
       save(pauseSession(live, thisMoment()));
       sensing.pause(onTick);
+      offerInPause.start((live.missed.offer?.leftSec ?? 0) * 1000);
+    }
+  }
+
+  function dropOfferIfPaused() {
+    const live = current();
+    if (live?.record.state === "paused") {
+      store.set(liveSessionAtom, { ...live, missed: NOTHING_MISSED });
     }
   }
 
@@ -121,6 +131,8 @@ export function createSessionService({
     endIfStale();
     const live = current();
     if (live) {
+      // One that the question held back would open under the finger.
+      reminders.withdraw();
       finish(endEarly(live, thisMoment()));
     }
   }

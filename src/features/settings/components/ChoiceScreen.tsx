@@ -6,7 +6,8 @@ import { ThemeProvider, useTheme } from "react-native-paper";
 import { changeSettingsAtom } from "../../../atoms/settingsAtoms";
 import type { Language, Settings } from "../../../models/Settings";
 import { Icon } from "../../../ui/Icon";
-import { InView, ListScreen } from "../../../ui/ListScreen";
+import { InView } from "../../../ui/listLayout";
+import { ListScreen } from "../../../ui/ListScreen";
 import { Row } from "../../../ui/Row";
 import { themes } from "../../../ui/theme";
 

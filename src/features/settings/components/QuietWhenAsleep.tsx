@@ -15,7 +15,7 @@ export function QuietWhenAsleep() {
       role="switch"
       aria-checked={isOn}
       title={t("settings.quiet")}
-      detail={isOn ? t("settings.quietOn") : t("settings.quietOff")}
+      detail={isOn ? t("settings.on") : t("settings.off")}
       trailing={
         <Icon
           name={isOn ? "switchOn" : "switchOff"}

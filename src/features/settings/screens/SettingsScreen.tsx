@@ -12,8 +12,10 @@ import { ROUND_TARGET_SEC } from "../../../models/Session";
 import { styleInEffect } from "../../../models/Settings";
 import type { ScreenProps } from "../../../navigation/types";
 import { AccessOff } from "../../../ui/AccessOff";
+import { Caption } from "../../../ui/Caption";
 import { useDurationFormat } from "../../../ui/durations";
-import { InView, ListScreen } from "../../../ui/ListScreen";
+import { InView } from "../../../ui/listLayout";
+import { ListScreen } from "../../../ui/ListScreen";
 import { Note } from "../../../ui/Note";
 import { Row } from "../../../ui/Row";
 import { useAskForAccess } from "../../../ui/useAskForAccess";
@@ -74,6 +76,7 @@ export function SettingsScreen({ navigation, route }: ScreenProps<"Settings">) {
       />
       {wasAlertTested && <Note>{t("settings.testAlertHelp")}</Note>}
       <QuietWhenAsleep />
+      <Caption>{t("settings.quietHelp")}</Caption>
       <Row
         icon="language"
         title={t("settings.language")}
