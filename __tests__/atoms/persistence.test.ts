@@ -131,6 +131,15 @@ describe("a write that does not answer", () => {
     expect(app.store.get(writeFailureAtom)).toEqual({ tries: 1, of: "save" });
   });
 
+  it("is given 20 s on its retry", async () => {
+    const { app } = await stuckOnOneRound();
+    app.watch.storage.beforeChange = never;
+
+    await jest.advanceTimersByTimeAsync(5000 + 20_000);
+
+    expect(app.store.get(writeFailureAtom).tries).toBe(2);
+  });
+
   it("holds up no later write", async () => {
     const { app } = await stuckOnOneRound();
 

@@ -1,4 +1,9 @@
-import { NO_BACKLOG, takeSeconds } from "../../../src/core/motion/backlog";
+import {
+  hasStopped,
+  leewayOf,
+  NO_BACKLOG,
+  takeSeconds,
+} from "../../../src/core/motion/backlog";
 import { makeWindow, numbered, times } from "../../support/builders";
 
 /** The windows that end from `fromMs` to `toMs`. */
@@ -84,6 +89,13 @@ describe("sensor time", () => {
     ).toEqual([3000]);
   });
 
+  it.each([
+    [900, []],
+    [800, [1500]],
+  ])("that falls back from 1000 to %i ms gives %j", (fromMs, seconds) => {
+    expect(taken(FIRST, span(fromMs, 1500)).at(-1)).toEqual(seconds);
+  });
+
   it("leaves no window behind when it jumps", () => {
     const wild = makeWindow({ t: 1e12 });
 
@@ -91,4 +103,32 @@ describe("sensor time", () => {
       takeSeconds(NO_BACKLOG, 1, [wild, ...FIRST]).backlog.windows,
     ).toEqual([]);
   });
+});
+
+describe("a first delivery on the third tick", () => {
+  it("is taken as a late burst if under a second is missing before it", () => {
+    expect(taken([], [], span(1600, 3000)).at(-1)).toEqual([1900, 2900]);
+  });
+
+  it("is taken as following silence if a second is missing before it", () => {
+    expect(taken([], [], span(1700, 3000)).at(-1)).toEqual([null, 2000, 3000]);
+  });
+});
+
+it.each([
+  [1400, 0],
+  [1500, 2],
+])("a delivery of %i ms has a leeway of %i s", (toMs, leewaySec) => {
+  expect(leewayOf(takeSeconds(NO_BACKLOG, 2, span(100, toMs)).backlog)).toBe(
+    leewaySec,
+  );
+});
+
+it.each([
+  [10, false],
+  [11, true],
+])("a sensor that is quiet for %i s has stopped: %s", (seconds, stopped) => {
+  expect(hasStopped(takeSeconds(NO_BACKLOG, seconds, []).backlog)).toBe(
+    stopped,
+  );
 });

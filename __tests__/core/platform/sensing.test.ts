@@ -86,3 +86,12 @@ it("leaving Training does not release a session's sensors", async () => {
 
   expect(app.watch.ticker.state).toBe("ticking");
 });
+
+it("the ongoing notice is not posted again while it stays the same", async () => {
+  const app = await launchInSession();
+  const describeAgain = jest.spyOn(app.watch.ticker, "describe");
+
+  await app.pass(30);
+
+  expect(describeAgain).not.toHaveBeenCalled();
+});

@@ -3,7 +3,12 @@ import {
   averageOf,
   weekOfNights,
 } from "../../../../src/features/history/logic/nights";
-import { makeRound, makeSession, times } from "../../../support/builders";
+import {
+  makeRound,
+  makeSession,
+  numbered,
+  times,
+} from "../../../support/builders";
 
 const januaryAt = (day, hour, minute = 0) =>
   new Date(2027, 0, day, hour, minute);
@@ -71,6 +76,12 @@ it("from noon, the week still ends with last night until tonight has a session",
   );
 
   expect(week.at(-1).matchedSec).toBe(90);
+});
+
+it("a week is seven nights in a row, each from its noon", () => {
+  expect(
+    weekOfNights([], januaryAt(15, 8), 0).map(({ began }) => began),
+  ).toEqual(numbered(7, (night) => januaryAt(8 + night, 12)));
 });
 
 it("a week with no session is seven gaps", () => {

@@ -5,6 +5,7 @@ import {
 import {
   makeEvent,
   makeTemplate,
+  numbered,
   tilted,
   times,
 } from "../../../support/builders";
@@ -136,6 +137,12 @@ describe("the template to replace", () => {
 
   it("is none while the slot has room", () => {
     expect(templateToReplace(SLOT, templates.slice(0, -1), [])).toBeNull();
+  });
+
+  it("is the first of several that tie", () => {
+    const tied = numbered(5, (id) => makeTemplate({ id }));
+
+    expect(templateToReplace(SLOT, tied, [])).toBe(tied[0]);
   });
 
   it("is the oldest when none has reminded", () => {
