@@ -1,5 +1,9 @@
 import { add, directionOf } from "../src/core/motion/vector";
-import { encodeRecords, ENTITY_KEYS } from "../src/core/storage/format";
+import {
+  encodeRecords,
+  type Entity,
+  ENTITY_KEYS,
+} from "../src/core/storage/format";
 import { MAX_EVENTS, MAX_SESSIONS } from "../src/core/storage/retention";
 import {
   DEFAULT_TUNING,
@@ -71,12 +75,10 @@ const WORST_NIGHT: Night = {
 };
 
 /** What storage holds, by key, when each entity has these records. */
-export function storedAs(
-  records: Partial<Record<keyof typeof ENTITY_KEYS, unknown[]>>,
-) {
+export function storedAs(records: Partial<Record<Entity, unknown[]>>) {
   return Object.fromEntries(
     Object.entries(records).map(([entity, list]) => [
-      ENTITY_KEYS[entity as keyof typeof records],
+      ENTITY_KEYS[entity as Entity],
       encodeRecords(list),
     ]),
   );

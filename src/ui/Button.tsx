@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: 1,
     borderRadius: sizes.target / 2,
   },
-  compact: { flex: 1, paddingHorizontal: 0, borderRadius: sizes.cardRadius },
+  compact: { flex: 1, paddingHorizontal: 0 },
   edge: {
     alignSelf: "center",
     minWidth: "64%",

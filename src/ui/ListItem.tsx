@@ -9,7 +9,12 @@ const FULL_SIZE_WITHIN = 0.17;
 const SMALLEST_AT = 0.5;
 
 const SMALLEST_SCALE = 0.5;
-const FAINTEST = 0.25;
+
+/** Opacity by scale: it stays readable until it is nearly gone. */
+const FADE = {
+  inputRange: [SMALLEST_SCALE, 0.6, 1],
+  outputRange: [0, 0.45, 1],
+};
 
 /** A tall item goes by a point this far inside the end that is nearer the middle. */
 const MAX_ANCHOR_DP = 40;
@@ -67,14 +72,12 @@ function towardEdges(
       extrapolate: "clamp",
     });
 
+  const scale = through(SMALLEST_SCALE, 1, SMALLEST_SCALE);
   // It keeps to its neighbour as it shrinks.
   const shift = (height * (1 - SMALLEST_SCALE)) / 2;
   return {
-    opacity: through(FAINTEST, 1, FAINTEST),
-    transform: [
-      { translateY: through(-shift, 0, shift) },
-      { scale: through(SMALLEST_SCALE, 1, SMALLEST_SCALE) },
-    ],
+    opacity: scale.interpolate(FADE),
+    transform: [{ translateY: through(-shift, 0, shift) }, { scale }],
   };
 }
 

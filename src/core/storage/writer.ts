@@ -94,12 +94,15 @@ export function createWriter({
   }
 
   /** A write that was only slow may yet land on top of a newer one. */
-  function repairIfItLandsLate(written: Promise<void>, entities: Entity[]) {
+  async function repairIfItLandsLate(
+    written: Promise<void>,
+    entities: Entity[],
+  ) {
     const successesBefore = successes;
-    written.then(
-      () => successes > successesBefore && queue(entities),
-      () => {},
-    );
+    const [{ status }] = await Promise.allSettled([written]);
+    if (status === "fulfilled" && successes > successesBefore) {
+      queue(entities);
+    }
   }
 
   function write(entities: Entity[]) {

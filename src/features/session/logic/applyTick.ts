@@ -38,31 +38,13 @@ export function applyTick(
     return { live: { ...before, record: closed }, remindOf: [] };
   }
 
-  const dueSec = Math.min(
-    secondsDue(before.countedTo, tick.now),
-    secondsLeft(before.record),
-  );
-  const { backlog, seconds } = takeSeconds(
-    before.backlog,
-    dueSec,
-    tick.windows,
-  );
-  let live = markActive(
-    {
-      ...before,
-      record: addElapsed(before.record, dueSec),
-      countedTo: before.countedTo + dueSec * 1000,
-      backlog,
-      rest:
-        tick.inFront || !quietWhenAsleep
-          ? signOfLife(before.rest)
-          : before.rest,
-    },
-    { now: tick.now, at },
-  );
+  const { live: clocked, seconds } = runClock(before, tick);
+  const mustNotRest = tick.inFront || !quietWhenAsleep;
+  const rest = mustNotRest ? signOfLife(before.rest) : before.rest;
+  let live = markActive({ ...clocked, rest }, { now: tick.now, at });
 
   const remindOf: Match[] = [];
-  let lateSec = backlog.owedSec + seconds.length;
+  let lateSec = live.backlog.owedSec + seconds.length;
   for (const windows of seconds) {
     lateSec -= 1;
     const wrist = readWrist(windows, {
@@ -83,4 +65,19 @@ export function applyTick(
     live: isPlanDone ? { ...live, record: completeSession(live) } : live,
     remindOf,
   };
+}
+
+function runClock(before: LiveSession, { now, windows }: SensedTick) {
+  const dueSec = Math.min(
+    secondsDue(before.countedTo, now),
+    secondsLeft(before.record),
+  );
+  const { backlog, seconds } = takeSeconds(before.backlog, dueSec, windows);
+  const live: LiveSession = {
+    ...before,
+    record: addElapsed(before.record, dueSec),
+    countedTo: before.countedTo + dueSec * 1000,
+    backlog,
+  };
+  return { live, seconds };
 }

@@ -25,6 +25,7 @@ import { QuietWhenAsleep } from "../components/QuietWhenAsleep";
 
 export function SettingsScreen({ navigation, route }: ScreenProps<"Settings">) {
   const { t } = useTranslation();
+  const { haptics } = useServices();
   const { thresholdSec, rounds, alertStyle, locale } =
     useAtomValue(settingsAtom);
   const canNotify = useAskForAccess("notifications") !== "denied";
@@ -33,9 +34,8 @@ export function SettingsScreen({ navigation, route }: ScreenProps<"Settings">) {
   const roundsInEffect = useAtomValue(roundsInEffectAtom);
   const isReset = useIsStored(route.params?.outcome);
   useShownOnce(navigation);
-  const appliesNextTime = [t("settings.nextSession")];
-  const { haptics } = useServices();
   const [wasAlertTested, setAlertTested] = useState(false);
+  const appliesNextTime = [t("settings.nextSession")];
 
   /** Makers differ in what Bedtime mode lets through, so the wearer can try it. */
   function testAlert() {
