@@ -221,7 +221,7 @@ async function settings({ launch, look, tap, back, choose }) {
   await tap("settings.title");
   await look("settings", "settings.threshold");
   await tap("settings.testAlert");
-  await look("settings-quiet", "settings.quiet");
+  await look("settings-quiet", "settings.quietHelp");
   await look("settings-test-alert", "settings.testAlertHelp");
   for (const [name, row, title] of [
     ["threshold", "settings.threshold", "settings.threshold"],

@@ -45,6 +45,7 @@ export function Button({
   const { isRound } = useScreenShape();
   const { fill, ink } = TONES[disabled ? "disabled" : tone];
   const isCompact = shape === "compact";
+  const isStacked = isCompact && icon !== undefined;
 
   return (
     <Touchable
@@ -60,10 +61,10 @@ export function Button({
     >
       <>
         {backdrop}
-        <View style={isCompact ? styles.stacked : styles.inline}>
+        <View style={isStacked ? styles.stacked : styles.inline}>
           {icon && <Icon name={icon} color={ink} size={18} />}
           <Text
-            variant={isCompact && icon ? "labelMedium" : "titleSmall"}
+            variant={isStacked ? "labelMedium" : "titleSmall"}
             color={ink}
             centered
           >
@@ -103,5 +104,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs,
   },
-  stacked: { alignItems: "center" },
+  // Lifted, so that a long label lies where the pill is wide.
+  stacked: { alignItems: "center", paddingBottom: 6 },
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import type { PostureTemplate } from "../../../models/PostureTemplate";
 import { slotKey } from "../../../models/Slot";
 import { Card } from "../../../ui/Card";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
+import { TextLine } from "../../../ui/TextLine";
 import { ThresholdGauge } from "./ThresholdGauge";
 
 interface Props {
@@ -23,10 +23,10 @@ export function TemplateCard({ template, number }: Props) {
       <Text role="heading" variant="labelMedium" centered>
         {`${t(`slots.${slotKey(template)}`)}\u00a0·\u00a0${number}`}
       </Text>
-      <View
+      <TextLine
         accessible
         aria-label={`${t("diagnostics.threshold")} ${threshold}`}
-        style={styles.line}
+        gap={spacing.sm}
       >
         <Text variant="bodySmall" color="onSurfaceVariant">
           {t("diagnostics.threshold")}
@@ -34,9 +34,9 @@ export function TemplateCard({ template, number }: Props) {
         <Text variant="titleLarge" color="primary">
           {threshold}
         </Text>
-      </View>
+      </TextLine>
       <ThresholdGauge threshold={template.matchThreshold} />
-      <View style={styles.line}>
+      <TextLine gap={spacing.sm}>
         <Text
           variant="bodySmall"
           color="success"
@@ -51,17 +51,7 @@ export function TemplateCard({ template, number }: Props) {
         >
           {t("diagnostics.false", { value: template.falseCount })}
         </Text>
-      </View>
+      </TextLine>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "center",
-    columnGap: spacing.sm,
-  },
-});

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Caption } from "../../../ui/Caption";
 import { roughly, useDurationFormat } from "../../../ui/durations";
-import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
+import { TextLine } from "../../../ui/TextLine";
 
 interface Props {
   averageSec: number | null;
@@ -20,14 +20,14 @@ export function WeekAverage({ averageSec, weekBeforeSec }: Props) {
       {averageSec === null ? (
         <Caption>{t("history.noNights")}</Caption>
       ) : (
-        <View style={styles.average}>
+        <TextLine>
           <Text variant="titleLarge" color="tertiary" fixedSize>
             {duration(roughly(averageSec))}
           </Text>
           <Text variant="bodySmall" color="onSurfaceVariant">
             {t("history.aNight")}
           </Text>
-        </View>
+        </TextLine>
       )}
       {weekBeforeSec !== null && (
         <Caption>
@@ -37,13 +37,3 @@ export function WeekAverage({ averageSec, weekBeforeSec }: Props) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  average: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "center",
-    columnGap: spacing.xs,
-  },
-});

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import type { Session } from "../../../models/Session";
 import { roundsCompleted, totalOf } from "../../../models/sessionStats";
 import { roughly, useDurationFormat } from "../../../ui/durations";
 import { Text } from "../../../ui/Text";
+import { TextLine } from "../../../ui/TextLine";
 import type { TextVariant } from "../../../ui/theme";
 import { blindnessOf } from "../logic/summary";
 
@@ -37,10 +37,10 @@ export function SummaryLead({ session, compact }: Props) {
           })}
         </Text>
       ) : (
-        <View
+        <TextLine
           accessible
           aria-label={`${t("stats.matched")} ${matched}`}
-          style={styles.line}
+          gap={3}
         >
           {matched.split(/\s/).map((word, index) => (
             <Text
@@ -52,9 +52,9 @@ export function SummaryLead({ session, compact }: Props) {
               {word}
             </Text>
           ))}
-        </View>
+        </TextLine>
       )}
-      <View style={styles.line}>
+      <TextLine gap={3}>
         <Text variant="bodySmall" fixedSize={compact} color="onSurfaceVariant">
           {blindness
             ? t("summary.matchedFor", { time: matched })
@@ -69,7 +69,7 @@ export function SummaryLead({ session, compact }: Props) {
         >
           {t("summary.roundsOf", rounds)}
         </Text>
-      </View>
+      </TextLine>
     </>
   );
 }
@@ -81,13 +81,3 @@ function sizeOf(word: string, compact: boolean): TextVariant {
   }
   return compact ? "displaySmall" : "displayMedium";
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "center",
-    columnGap: 3,
-  },
-});
