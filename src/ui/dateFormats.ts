@@ -21,8 +21,12 @@ export function formatDate(
   style: keyof typeof STYLES,
   language: string,
 ): string {
-  const formatter = (formatters[`${language} ${style}`] ??=
-    new Intl.DateTimeFormat(language, STYLES[style]));
+  // A formatter keeps the time zone that it was made in.
+  const key = `${language} ${style} ${date.getTimezoneOffset()}`;
+  const formatter = (formatters[key] ??= new Intl.DateTimeFormat(
+    language,
+    STYLES[style],
+  ));
   return formatter.format(date);
 }
 
