@@ -11,7 +11,7 @@ import type { MotionWindow } from "../../../models/MotionWindow";
 
 export const COUNTDOWN_SEC = 3;
 export const CAPTURE_SEC = 8;
-const TOTAL_SEC = COUNTDOWN_SEC + CAPTURE_SEC;
+export const TOTAL_SEC = COUNTDOWN_SEC + CAPTURE_SEC;
 
 export interface RunningCapture {
   phase: "running";

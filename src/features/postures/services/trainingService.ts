@@ -10,9 +10,8 @@ import {
   advanceCapture,
   beginCapture,
   type Capture,
-  CAPTURE_SEC,
-  COUNTDOWN_SEC,
   cueBetween,
+  TOTAL_SEC,
 } from "../logic/capture";
 import { isNearDuplicate } from "../logic/templates";
 
@@ -37,7 +36,7 @@ export function createTrainingService(
     if (isSlotFull(store.get(templatesAtom), slot)) {
       return;
     }
-    if (await sensing.take(onTick, "training", COUNTDOWN_SEC + CAPTURE_SEC)) {
+    if (await sensing.take(onTick, "training", TOTAL_SEC)) {
       store.set(trainingAtom, { slot, capture: beginCapture(device.now()) });
       watchdog.start(MAX_STALL_MS);
     }

@@ -6,6 +6,7 @@ import { Icon } from "../../../ui/Icon";
 import { ProgressBar } from "../../../ui/ProgressBar";
 import { spacing } from "../../../ui/spacing";
 import { Text } from "../../../ui/Text";
+import { TextLine } from "../../../ui/TextLine";
 import { useScreenShape } from "../../../ui/useScreenShape";
 import type { LiveSession } from "../logic/liveSession";
 import { statusOf } from "../logic/status";
@@ -52,14 +53,14 @@ export function MatchMeter({ live, slim }: Props) {
         style={slim ? styles.slim : styles.roomy}
       >
         {!slim && (
-          <View style={styles.count}>
+          <TextLine>
             <Text variant="displayMedium" fixedSize>
               {matched}
             </Text>
             <Text variant="bodySmall" color="onSurfaceVariant">
               {t("session.ofThreshold", { threshold: duration(threshold) })}
             </Text>
-          </View>
+          </TextLine>
         )}
         <ProgressBar
           fill={matched / threshold}
@@ -76,10 +77,4 @@ const styles = StyleSheet.create({
   status: { flexDirection: "row", alignItems: "center", gap: 3 },
   slim: { flexGrow: 1, maxHeight: spacing.md, justifyContent: "center" },
   roomy: { flexGrow: 1, justifyContent: "center", paddingBottom: spacing.xs },
-  count: {
-    flexDirection: "row",
-    alignItems: "baseline",
-    justifyContent: "center",
-    gap: spacing.xs,
-  },
 });

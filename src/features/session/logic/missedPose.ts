@@ -35,19 +35,19 @@ export interface Missed {
 export const NOTHING_MISSED: Missed = { hold: null, offer: null };
 
 export function trackMissed(before: Missed, wrist: Wrist): Missed {
-  const { offer } = ageOffer(before, 1);
+  const aged = ageOffer(before, 1);
   if (wrist.state === "moving" || wrist.state === "silent") {
-    return { hold: before.hold, offer };
+    return aged;
   }
   if (wrist.state !== "unknown") {
-    return { hold: null, offer };
+    return endHold(aged);
   }
   const hold = extendHold(before.hold, wrist.direction, wrist.windows);
   const isOnOffer =
     hold.heldSec >= OFFER_FROM_SEC && hold.windows.length >= MIN_WINDOWS;
   return {
     hold,
-    offer: isOnOffer ? { ...hold, leftSec: OFFER_FOR_SEC } : offer,
+    offer: isOnOffer ? { ...hold, leftSec: OFFER_FOR_SEC } : aged.offer,
   };
 }
 
