@@ -137,6 +137,8 @@ async function corrections({ launch, look, tap, choose, wait }) {
   await tap("missed.offer");
   await tap("postures.side.left");
   await look("confirm-replace", "missed.replaceDetail");
+  await tap("missed.replace");
+  await look("session-pose-replaced", "acknowledge.replaced");
 }
 
 async function nights({ launch, look, tap, back, choose, wait, page }) {
@@ -163,6 +165,15 @@ async function nights({ launch, look, tap, back, choose, wait, page }) {
   await wait(190);
   await choose("App", "In front");
   await look("reminder-old", "reminder.text");
+  await tap("reminder.answers.dismiss");
+  await look("session-dismissed", "acknowledge.dismissed");
+  await choose("App", "Not in front");
+  await choose("Speed", "×60");
+  await wait(9);
+  // The next tick in front ends the rest. A new speed puts it a whole second off.
+  await choose("Speed", "×1");
+  await choose("App", "In front");
+  await look("session-resting", "session.status.resting");
 
   const nowMs = await page.evaluate(() => Date.now());
   const ago = (hours) => new Date(nowMs - hours * 3_600_000).toISOString();
@@ -173,6 +184,7 @@ async function nights({ launch, look, tap, back, choose, wait, page }) {
     long: { rounds: threeRounds({ matchedSec: 398, reminders: 13 }) },
     blind: { rounds: unmatched, offWristSec: 1620 },
     silent: { rounds: unmatched, silentSec: 1800 },
+    "long-pause": { state: "ended_early", pausedTooLong: true },
     "nothing-matched": { rounds: unmatched },
     "next-morning": {
       rounds: threeRounds({}),
@@ -190,13 +202,26 @@ async function nights({ launch, look, tap, back, choose, wait, page }) {
     await launch(storedAs({ sessions: [ended] }));
     await look(`summary-${name}`, "summary.done");
   }
+
+  const patchy = makeSession({
+    summarySeen: false,
+    offWristSec: 200,
+    silentSec: 200,
+    startedAt: ago(240),
+    lastActiveAt: ago(240),
+  });
+  await launch(storedAs({ sessions: [patchy] }));
+  await look("crowded-summary", "summary.done");
+  await tap("summary.done");
+  await tap("history.title");
+  await look("history-no-nights", "history.noNights");
 }
 
 async function history({ launch, look, tap, press, back, watch }) {
   await launch(sampleStores.usual(BEDTIME.getTime()));
   await tap("history.title");
   await look("history", "history.aNight");
-  await look("history-rows", "history.outcome.completed");
+  await look("history-rows", "history.outcome.interrupted");
   for (const [index, name] of [
     "four-rounds",
     "interrupted",

@@ -13,7 +13,7 @@ interface Props extends AccessibilityProps {
   onLongPress?: () => void;
   detail?: string;
   detailColor?: Color;
-  footnotes?: string[];
+  footnote?: string;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -27,7 +27,7 @@ export function Row({
   onPress,
   detail,
   detailColor = "onSurfaceVariant",
-  footnotes = [],
+  footnote,
   icon,
   leading,
   trailing,
@@ -60,11 +60,11 @@ export function Row({
               {detail}
             </Text>
           )}
-          {footnotes.map((footnote) => (
-            <Text key={footnote} variant="bodySmall" color="onSurfaceVariant">
+          {footnote && (
+            <Text variant="bodySmall" color="onSurfaceVariant">
               {footnote}
             </Text>
-          ))}
+          )}
         </View>
         {trailing}
       </View>

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import type { PastSession } from "../../../models/Session";
-import { gapsOf, totalOf } from "../../../models/sessionStats";
+import { totalOf } from "../../../models/sessionStats";
 import { useDayAndTimeFormat } from "../../../ui/dateFormats";
-import { useDurationFormat, useGapFormat } from "../../../ui/durations";
+import { useDurationFormat } from "../../../ui/durations";
 import { Row } from "../../../ui/Row";
 
 const OUTCOME_COLORS = {
@@ -21,19 +21,15 @@ export function SessionRow({ session, onPress }: Props) {
   const { t } = useTranslation();
   const dayAndTime = useDayAndTimeFormat();
   const duration = useDurationFormat();
-  const describeGap = useGapFormat();
 
   return (
     <Row
       title={dayAndTime(session.startedAt)}
       detail={t(`history.outcome.${session.state}`)}
       detailColor={OUTCOME_COLORS[session.state]}
-      footnotes={[
-        ...gapsOf(session).map((gap) => describeGap(session, gap)),
-        t("summary.matchedFor", {
-          time: duration(totalOf(session, "matchedSec")),
-        }),
-      ]}
+      footnote={t("summary.matchedFor", {
+        time: duration(totalOf(session, "matchedSec")),
+      })}
       onPress={onPress}
     />
   );

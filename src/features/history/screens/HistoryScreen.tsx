@@ -9,8 +9,11 @@ import {
   writeFailureAtom,
 } from "../../../atoms/storageStatusAtoms";
 import { templatesAtom } from "../../../atoms/templateAtoms";
+import type { PastSession } from "../../../models/Session";
+import { gapsOf } from "../../../models/sessionStats";
 import type { ScreenProps } from "../../../navigation/types";
 import { Caption } from "../../../ui/Caption";
+import { useGapFormat } from "../../../ui/durations";
 import { ListScreen } from "../../../ui/ListScreen";
 import { MessageScreen } from "../../../ui/MessageScreen";
 import { Note } from "../../../ui/Note";
@@ -26,6 +29,7 @@ const NEXT_PAGES = 31;
 
 export function HistoryScreen({ navigation }: ScreenProps<"History">) {
   const { t } = useTranslation();
+  const describeGap = useGapFormat();
   const sessions = useAtomValue(pastSessionsAtom);
   const templates = useAtomValue(templatesAtom);
   const someUnreadable = useAtomValue(someUnreadableAtom);
@@ -53,6 +57,22 @@ export function HistoryScreen({ navigation }: ScreenProps<"History">) {
     falseAlarms: templates.reduce((sum, { falseCount }) => sum + falseCount, 0),
   });
 
+  // With its gaps inside, a row could grow too tall for a round screen.
+  const itemsOf = (session: PastSession) => [
+    <SessionRow
+      key={session.id}
+      session={session}
+      onPress={() =>
+        navigation.navigate("SessionDetail", { sessionId: session.id })
+      }
+    />,
+    ...gapsOf(session).map((gap) => (
+      <Caption key={`${session.id} ${gap}`} color="primary">
+        {describeGap(session, gap)}
+      </Caption>
+    )),
+  ];
+
   return (
     <ListScreen title={t("history.title")}>
       {someUnreadable && <Note icon="alert">{t("history.unreadable")}</Note>}
@@ -70,18 +90,7 @@ export function HistoryScreen({ navigation }: ScreenProps<"History">) {
         detail={feedback}
         onPress={() => navigation.navigate("Diagnostics")}
       />
-      {sessions
-        .slice(-shown)
-        .reverse()
-        .map((session) => (
-          <SessionRow
-            key={session.id}
-            session={session}
-            onPress={() =>
-              navigation.navigate("SessionDetail", { sessionId: session.id })
-            }
-          />
-        ))}
+      {sessions.slice(-shown).reverse().flatMap(itemsOf)}
       {sessions.length > shown && (
         <Row
           icon="more"

@@ -95,5 +95,5 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">) {
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: "58%", paddingTop: 2, marginVertical: "auto" },
+  title: { maxWidth: "58%", paddingTop: 5, marginVertical: "auto" },
 });

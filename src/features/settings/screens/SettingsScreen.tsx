@@ -35,7 +35,7 @@ export function SettingsScreen({ navigation, route }: ScreenProps<"Settings">) {
   const isReset = useIsStored(route.params?.outcome);
   useShownOnce(navigation);
   const [wasAlertTested, setAlertTested] = useState(false);
-  const appliesNextTime = [t("settings.nextSession")];
+  const appliesNextTime = t("settings.nextSession");
 
   /** Makers differ in what Bedtime mode lets through, so the wearer can try it. */
   function testAlert() {
@@ -49,14 +49,16 @@ export function SettingsScreen({ navigation, route }: ScreenProps<"Settings">) {
         icon="timer"
         title={t("settings.threshold")}
         detail={duration(thresholdSec)}
-        footnotes={thresholdSec === thresholdInEffect ? [] : appliesNextTime}
+        footnote={
+          thresholdSec === thresholdInEffect ? undefined : appliesNextTime
+        }
         onPress={() => navigation.navigate("Threshold")}
       />
       <Row
         icon="repeat"
         title={t("settings.rounds")}
         detail={`${t("common.rounds", { count: rounds })} · ${duration(rounds * ROUND_TARGET_SEC)}`}
-        footnotes={rounds === roundsInEffect ? [] : appliesNextTime}
+        footnote={rounds === roundsInEffect ? undefined : appliesNextTime}
         onPress={() => navigation.navigate("Rounds")}
       />
       <Row
